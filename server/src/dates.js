@@ -1,0 +1,66 @@
+// Each locale abbreviates only its own region's time zones, and writes the others as 'GMT+9'.
+const ABBREVIATION_LOCALES = ['en-US', 'en-GB', 'en-AU', 'en-IN', 'en-ZA']
+
+const FORMAT_OPTIONS = {
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+  hour: '2-digit',
+  minute: '2-digit',
+  second: '2-digit',
+  hourCycle: 'h23',
+  timeZoneName: 'short'
+}
+
+// Creating a formatter costs far more than using one, and a page can hold 1,000 dates.
+const formatterCache = new Map()
+
+function getLocaleParts (date, timeZone, locale) {
+  const cacheKey = `${locale} ${timeZone.toLowerCase()}`
+  if (!formatterCache.has(cacheKey)) {
+    formatterCache.set(cacheKey, new Intl.DateTimeFormat(locale, { ...FORMAT_OPTIONS, timeZone }))
+  }
+  return Object.fromEntries(formatterCache.get(cacheKey).formatToParts(date).map(({ type, value }) => [type, value]))
+}
+
+const getParts = (date, timeZone) => getLocaleParts(date, timeZone, 'en-US')
+
+function getTimeZoneName (date, timeZone) {
+  const names = ABBREVIATION_LOCALES.map((locale) => getLocaleParts(date, timeZone, locale).timeZoneName)
+  return names.find((name) => /^[A-Z]+$/.test(name)) ?? names[0]
+}
+
+/** '09:38 BST' */
+export function formatTime (date, timeZone) {
+  const { hour, minute } = getParts(date, timeZone)
+  return `${hour}:${minute} ${getTimeZoneName(date, timeZone)}`
+}
+
+/** '15 Jun 2027' */
+function formatShortDate (date, timeZone) {
+  const { day, month, year } = getParts(date, timeZone)
+  return `${day} ${month.slice(0, 3)} ${year}`
+}
+
+/** '15 June 2027' */
+export function formatLongDate (date, timeZone) {
+  const { day, month, year } = getParts(date, timeZone)
+  return `${day} ${month} ${year}`
+}
+
+/** '15 Jun 2027, 09:38 BST' */
+export function formatDateTime (date, timeZone) {
+  return `${formatShortDate(date, timeZone)}, ${formatTime(date, timeZone)}`
+}
+
+/** 'Tuesday 15 June 2027, 09:38 BST' */
+export function formatLongDateTime (date, timeZone) {
+  return `${getParts(date, timeZone).weekday} ${formatLongDate(date, timeZone)}, ${formatTime(date, timeZone)}`
+}
+
+/** '15 Jun 2027, 08:38:04 UTC' */
+export function formatUtcTimestamp (date) {
+  const { hour, minute, second } = getParts(date, 'UTC')
+  return `${formatShortDate(date, 'UTC')}, ${hour}:${minute}:${second} UTC`
+}
