@@ -1,0 +1,6 @@
+export { createDeletionStore } from './deletionStore.js'
+export { createCacheStore, createSettingsStore } from './keyValueStores.js'
+export { migrateDatabase } from './migrations.js'
+export { createQueueStore } from './queueStore.js'
+export { createRecipientStore } from './recipientStore.js'
+export { deleteUserRows } from './userRows.js'
