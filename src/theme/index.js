@@ -1,0 +1,5 @@
+export { getToneTokens } from './colors.js'
+export { floatingShadow, radii, sizes, spacing } from './layout.js'
+export { durations } from './motion.js'
+export { ThemeProvider, useStyles, useTheme } from './ThemeProvider.js'
+export { fontAssets, typography } from './typography.js'

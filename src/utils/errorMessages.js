@@ -1,0 +1,50 @@
+const UNKNOWN_ERROR = ['Something went wrong', 'Try again in a moment.']
+const SERVER_ERROR = ['The server had a problem', 'Try again in a few minutes.']
+
+const TITLE_AND_MESSAGE_BY_CODE = {
+  // Any request
+  network_error: ['Can’t reach the server', 'Check your connection and try again.'],
+  unexpected_response: ['This network is in the way', 'Sign in to the Wi-Fi or use mobile data, then try again.'],
+  internal_error: SERVER_ERROR,
+  service_unavailable: SERVER_ERROR,
+  rate_limited: ['Too many tries', 'Wait a while, then try again.'],
+  limit_exceeded: ['You’ve reached the limit', 'Remove some recipients, then try again.'],
+  validation_failed: ['Some details weren’t accepted', 'Check them and try again.'],
+  not_found: ['We couldn’t find that', 'It may have been deleted.'],
+  payload_too_large: ['That file is too large', 'It is over the size that the server accepts.'],
+  unsupported_media_type: ['That file wasn’t accepted', 'Update Sitereel and try again.'],
+
+  // Sign-in
+  unauthorized: ['You’ve been signed out', 'Sign in again to carry on.'],
+  invalid_code: ['That code isn’t right', 'Check it and try again.'],
+  account_disabled: ['This account is switched off', 'Ask your administrator to turn it back on.'],
+  domain_not_allowed: ['This email can’t be used here', 'Sign in with your work email.'],
+  sso_required: ['Your company has its own sign-on', 'Use company single sign-on to continue.'],
+  sso_not_configured: ['Company sign-on isn’t set up for this email', 'Check it, or get a code instead.'],
+  sso_failed: ['Company sign-on didn’t finish', 'Try again, or ask your IT team for access.'],
+
+  // Account
+  unsupported_image: ['That image can’t be used', 'Choose a PNG or JPG.'],
+  entitlement_expired: ['Your trial has ended', 'Subscribe to send this report. It is safe on this phone.'],
+  invalid_receipt: ['We couldn’t confirm that purchase', 'It may belong to another account, or have ended.'],
+  billing_unavailable: ['The store is unavailable', 'Try again later.'],
+
+  // Reports
+  integrity_mismatch: ['The video didn’t arrive intact', 'The video was damaged on its way. It is safe on this phone, so try again.'],
+  unsupported_video: ['The server can’t read this video', 'It is still on this phone, so you can save a copy.'],
+  report_immutable: ['This report was already sent', 'A sent report can’t be changed.'],
+  report_not_published: ['This report is still on its way', 'Try again once it has been sent.'],
+  report_expired: ['This report has expired', 'Reports are kept for one year.']
+}
+
+/** Returns the user's words for an error `code`: what happened (`title`) and what to do (`message`). */
+export function getErrorMessage (code) {
+  const [title, message] = TITLE_AND_MESSAGE_BY_CODE[code] ?? UNKNOWN_ERROR
+  return { title, message }
+}
+
+/** Returns the title and message of `code` as one string, for display under a field. */
+export function getErrorText (code) {
+  const { title, message } = getErrorMessage(code)
+  return `${title}. ${message}`
+}
