@@ -66,7 +66,7 @@ export function createQueueStore (database, userId) {
     async releaseExpiredLeases (leaseOwnerId, leaseDurationMs) {
       // abs() also expires a lease from before the clock was set back.
       await database.runAsync(
-        `UPDATE queueItems SET state = 'queued', leaseOwnerId = NULL
+        `UPDATE queueItems SET state = 'queued'
          WHERE userId = ? AND state = 'uploading' AND leaseOwnerId != ? AND abs(? - leaseRenewedAtMs) >= ?`,
         [userId, leaseOwnerId, Date.now(), leaseDurationMs]
       )

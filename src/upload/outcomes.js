@@ -1,0 +1,34 @@
+import { isPermanentError, isRequestError } from '../api/errors.js'
+import { VideoFileError } from './errors.js'
+
+const RETRY_DELAYS_MINUTES = [1, 5, 15, 60]
+export const MAX_ATTEMPTS = RETRY_DELAYS_MINUTES.length + 1
+
+/** The changes to a queue item once the server has accepted its video. */
+export const PROCESSING_CHANGES = { state: 'processing', isInterrupted: false, lastError: null, nextTryAt: null }
+
+export function getTimestampInMinutes (minuteCount) {
+  return new Date(Date.now() + minuteCount * 60_000).toISOString()
+}
+
+export function isExpectedError (error) {
+  return isRequestError(error) || error instanceof VideoFileError
+}
+
+function isWaitingForUser ({ code, statusCode }) {
+  const isCaptivePortal = code === 'unexpected_response' && (statusCode < 400 || statusCode === 511)
+  return isCaptivePortal || code === 'unauthorized'
+}
+
+/** The changes to `item` after an attempt that ended with `error`. */
+export function getFailureChanges (item, error, { isEarly, isOnline, hasAdvanced }) {
+  const lastError = isExpectedError(error) ? error.code : 'unknown_error'
+  if (isPermanentError(error) || error instanceof VideoFileError) return { state: 'failed', lastError, nextTryAt: null }
+  if (isWaitingForUser(error)) return { state: 'queued', lastError, nextTryAt: getTimestampInMinutes(1) }
+  if (hasAdvanced) return { state: 'queued', lastError: null, nextTryAt: getTimestampInMinutes(0) }
+  if (isEarly || !isOnline) return { state: 'queued', lastError }
+
+  const attempts = item.attempts + 1
+  if (attempts >= MAX_ATTEMPTS) return { state: 'failed', attempts, lastError, nextTryAt: null }
+  return { state: 'queued', attempts, lastError, nextTryAt: getTimestampInMinutes(RETRY_DELAYS_MINUTES[attempts - 1]) }
+}
