@@ -22,16 +22,26 @@ const TITLE_AND_MESSAGE_BY_CODE = {
   sso_required: ['Your company has its own sign-on', 'Use company single sign-on to continue.'],
   sso_not_configured: ['Company sign-on isn’t set up for this email', 'Check it, or get a code instead.'],
   sso_failed: ['Company sign-on didn’t finish', 'Try again, or ask your IT team for access.'],
+  sso_cancelled: ['Sign-on was cancelled', 'You haven’t been signed in.'],
+  sso_expired: ['This sign-on has timed out', 'Start again to get a new one.'],
+  sso_foreign_domain: ['That account isn’t from your company', 'Sign in with your work account.'],
+  sso_unverified_email: ['Your work email isn’t verified', 'Ask your IT team to verify it, then try again.'],
 
   // Account
   unsupported_image: ['That image can’t be used', 'Choose a PNG or JPG.'],
   entitlement_expired: ['Your trial has ended', 'Subscribe to send this report. It is safe on this phone.'],
   invalid_receipt: ['We couldn’t confirm that purchase', 'It may belong to another account, or have ended.'],
+  contacts_denied: ['Sitereel can’t open your contacts', 'Allow it in Settings, or type the details.'],
+  purchase_failed: ['The purchase didn’t go through', 'Check your payment method in the store, then try again.'],
+  purchase_unconfirmed: ['We couldn’t confirm your purchase yet', 'Don’t buy again. Tap Restore once you’re connected.'],
   billing_unavailable: ['The store is unavailable', 'Try again later.'],
 
   // Reports
   integrity_mismatch: ['The video didn’t arrive intact', 'The video was damaged on its way. It is safe on this phone, so try again.'],
   unsupported_video: ['The server can’t read this video', 'It is still on this phone, so you can save a copy.'],
+  recording_not_started: ['The recording didn’t start', 'Close other apps that use the camera, then try again.'],
+  storage_full: ['This phone is almost full', 'Free up some space to record more.'],
+  file_missing: ['The video is missing', 'It is no longer on this phone, so this report can’t be sent.'],
   report_immutable: ['This report was already sent', 'A sent report can’t be changed.'],
   report_not_published: ['This report is still on its way', 'Try again once it has been sent.'],
   report_expired: ['This report has expired', 'Reports are kept for one year.']
@@ -39,7 +49,9 @@ const TITLE_AND_MESSAGE_BY_CODE = {
 
 /** Returns the user's words for an error `code`: what happened (`title`) and what to do (`message`). */
 export function getErrorMessage (code) {
-  const [title, message] = TITLE_AND_MESSAGE_BY_CODE[code] ?? UNKNOWN_ERROR
+  // `code` can come from a deep link, so it may name an inherited property.
+  const isKnown = Object.hasOwn(TITLE_AND_MESSAGE_BY_CODE, code)
+  const [title, message] = isKnown ? TITLE_AND_MESSAGE_BY_CODE[code] : UNKNOWN_ERROR
   return { title, message }
 }
 

@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { spacing } from '../../theme/index.js'
+import { StyleSheet, View } from 'react-native'
+import { spacing, useIsShortWindow } from '../../theme/index.js'
 import { Card } from './Card.js'
 import { IconDisc } from './IconDisc.js'
 import { Text } from './Text.js'
 
-const COMPACT_WINDOW_HEIGHT = 640
-
 /** `children` are up to two buttons. */
 export function EmptyState ({ icon, tone, title, message, style, children }) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
+  const isCompact = useIsShortWindow()
 
   return (
     <View style={[styles.container, style]}>

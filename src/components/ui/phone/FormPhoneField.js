@@ -10,8 +10,8 @@ import { formatEntry, getInternationalText } from './phoneEntry.js'
 const PHONE_MASK = Array(32).fill(/[\p{Nd}+() .-]/u)
 
 /** The form value is international text, or ''. Text that the form sets in national form is converted. */
-export function FormPhoneField ({ control, name, ...fieldProps }) {
-  const { field: { ref, value, onChange, onBlur }, fieldState: { error } } = useController({ control, name })
+export function FormPhoneField ({ control, name, rules, ...fieldProps }) {
+  const { field: { ref, value, onChange, onBlur }, fieldState: { error } } = useController({ control, name, rules })
   const [typedEntry, setTypedEntry] = useState(() => ({ text: '', countryCode: getDeviceCountryCodes()[0] }))
   const isValueTyped = getInternationalText(typedEntry) === value
   const entry = isValueTyped ? typedEntry : formatEntry({ text: value, countryCode: typedEntry.countryCode })

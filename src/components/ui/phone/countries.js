@@ -17,10 +17,15 @@ export function getDeviceCountryCodes () {
   return codes.length > 0 ? codes : [FALLBACK_COUNTRY_CODE]
 }
 
-/** Returns the countries whose name, native name, ISO code or calling code matches `query`, sorted by name. */
+function getSearchTerms ({ code, callingCode }) {
+  const { name, native, alias = [] } = countries[code]
+  return [name, native, ...alias, code, callingCode]
+}
+
+/** Returns the countries with a name or code that matches `query`, sorted by name. */
 export function searchCountries (query) {
   return getCountries()
     .map(getCountry)
-    .filter(({ code, name, callingCode }) => matchesSearch([name, countries[code].native, code, callingCode], query))
+    .filter((country) => matchesSearch(getSearchTerms(country), query))
     .sort((first, second) => nameCollator.compare(first.name, second.name))
 }

@@ -1,0 +1,1 @@
+export { SingleSignOnScreen as default } from '../../src/screens/SingleSignOn/index.js'

@@ -1,0 +1,1 @@
+export { SsoRedirectScreen as default } from '../../src/screens/SsoRedirect/index.js'
