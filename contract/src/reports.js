@@ -12,31 +12,59 @@ function isTimeZone (timeZone) {
 }
 
 const modeSchema = z.enum(['live', 'hq'])
-const recipientIdsSchema = z.array(idSchema).min(1).max(MAX_RECIPIENTS_PER_REPORT)
+const recipientIdsSchema = z.array(idSchema).overwrite((ids) => [...new Set(ids)]).min(1).max(MAX_RECIPIENTS_PER_REPORT)
 
 export const jobNameSchema = allowBlank(createTextSchema({ maxLength: MAX_JOB_NAME_LENGTH }))
+
+const recordedAtSchema = timestampSchema
+  .refine((text) => text >= '1969' && text < '3000', 'must be in the years 1969 to 2999')
+
+const editableFields = {
+  recordedAt: recordedAtSchema,
+  timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone'),
+  recipientIds: recipientIdsSchema,
+  jobName: z.string().nullable().pipe(jobNameSchema),
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+  accuracyM: z.number().nonnegative().nullable(),
+  isLocationMocked: z.boolean(),
+  durationS: z.number().nonnegative().max(86_400).nullable()
+}
+
+const digestFields = {
+  sizeBytes: z.int().positive().max(MAX_VIDEO_BYTES).nullable().default(null),
+  sha256: sha256Schema.nullable().default(null),
+  segmentHashes: z.array(sha256Schema).nullable().default(null)
+}
+
+function checkDigest ({ sizeBytes, sha256, segmentHashes }, context) {
+  const hasHash = sha256 !== null || segmentHashes !== null
+  if (hasHash && sizeBytes === null) {
+    context.addIssue({ path: ['sizeBytes'], message: 'is required with sha256 or segmentHashes' })
+  }
+  if (!hasHash && sizeBytes !== null) {
+    context.addIssue({ path: ['sha256'], message: 'sha256 or segmentHashes is required with sizeBytes' })
+  }
+}
+
+export const digestSchema = z.object(digestFields).superRefine(checkDigest)
+
+export const updateReportSchema = z.object(editableFields).partial()
 
 export const reportMetadataSchema = z.object({
   id: idSchema,
   mode: modeSchema,
-  recordedAt: timestampSchema,
-  timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone').default('UTC'),
-  recipientIds: recipientIdsSchema,
-  jobName: jobNameSchema,
-  lat: z.number().min(-90).max(90).nullable().default(null),
-  lng: z.number().min(-180).max(180).nullable().default(null),
-  accuracyM: z.number().nonnegative().nullable().default(null),
-  isLocationMocked: z.boolean().default(false),
-  durationS: z.number().nonnegative().max(86_400).nullable().default(null)
+  ...editableFields,
+  timeZone: editableFields.timeZone.default('UTC'),
+  jobName: editableFields.jobName.default(null),
+  lat: editableFields.lat.default(null),
+  lng: editableFields.lng.default(null),
+  accuracyM: editableFields.accuracyM.default(null),
+  isLocationMocked: editableFields.isLocationMocked.default(false),
+  durationS: editableFields.durationS.default(null)
 })
 
-export const digestSchema = z.object({
-  sizeBytes: z.int().positive().max(MAX_VIDEO_BYTES).optional(),
-  sha256: sha256Schema.optional(),
-  segmentHashes: z.array(sha256Schema).optional()
-})
-
-export const createReportSchema = reportMetadataSchema.extend(digestSchema.shape)
+export const createReportSchema = reportMetadataSchema.extend(digestFields).superRefine(checkDigest)
 
 export const resendAlertsSchema = z.object({
   recipientIds: recipientIdsSchema.optional(),

@@ -1,0 +1,46 @@
+import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker'
+import { runUnlessLocked } from '../database/advisoryLocks.js'
+import { getJobKey } from './enqueueJob.js'
+import { requeueStalledJobs } from './requeueStalledJobs.js'
+
+// Each running job holds one of lockPool's 10 connections.
+const JOB_CONCURRENCY = 8
+const PINO_LEVEL_BY_WORKER_LEVEL = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' }
+
+export function getWorkerOptions ({ pool, logger }) {
+  const writeLog = (level, message) => logger[PINO_LEVEL_BY_WORKER_LEVEL[level]](message)
+  return { pgPool: pool, logger: new Logger(() => writeLog), noHandleSignals: true }
+}
+
+/** requeueStalledJobs also enqueues jobs that are still running; the lock makes that duplicate a no-op. */
+export function createTaskList (dependencies, jobs) {
+  const createTask = (job) => (payload) =>
+    runUnlessLocked(dependencies.lockPool, getJobKey(job.name, payload), () => job.run(dependencies, payload))
+  return Object.fromEntries(jobs.map((job) => [job.name, createTask(job)]))
+}
+
+export function migrateJobQueue (dependencies) {
+  return runMigrations(getWorkerOptions(dependencies))
+}
+
+/**
+ * Resolves to graphile-worker's runner. A job is `{ name, run(dependencies, payload) }`, optionally with
+ * a `cron` pattern, or with `findDueIds(dependencies)` for the ids of the rows that still need it.
+ */
+export async function startWorker (dependencies, featureJobs) {
+  const requeueJob = {
+    name: 'requeueStalledJobs',
+    cron: '* * * * *',
+    run: () => requeueStalledJobs(dependencies, featureJobs)
+  }
+  const jobs = [...featureJobs, requeueJob]
+  const cronItems = jobs.filter(({ cron }) => cron).map(({ name, cron }) => ({ task: name, match: cron }))
+
+  await requeueJob.run()
+  return run({
+    ...getWorkerOptions(dependencies),
+    concurrency: JOB_CONCURRENCY,
+    taskList: createTaskList(dependencies, jobs),
+    parsedCronItems: parseCronItems(cronItems)
+  })
+}
