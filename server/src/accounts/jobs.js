@@ -1,0 +1,3 @@
+import { deleteObjects } from './deleteObjects.js'
+
+export const accountJobs = [{ name: 'deleteAccountObjects', run: deleteObjects }]
