@@ -1,0 +1,32 @@
+import { ApiError, requestCodeSchema, signInResponseSchema, verifyCodeSchema } from '@sitereel/contract'
+import { z } from 'zod'
+import { assertCodeSignInAllowed } from './emailDomains.js'
+import { signInUser } from './signIn.js'
+import { sendSignInCodeEmail } from './signInCodeEmail.js'
+import { createSignInCode, redeemSignInCode } from './signInCodes.js'
+
+export function registerCodeRoutes (app, dependencies, rateLimiters) {
+  const { config } = dependencies
+
+  // This route never reads the account, so its answer cannot reveal whether one exists.
+  app.post('/auth/code', {
+    schema: { summary: 'Email a sign-in code', body: requestCodeSchema, response: { 202: z.object({}) } }
+  }, async ({ body: { email }, ip }, reply) => {
+    assertCodeSignInAllowed(config, email)
+    await rateLimiters.codesPerEmailAndIp.consume(`${email} ${ip}`)
+    await rateLimiters.codesPerIp.consume(ip)
+    await sendSignInCodeEmail(dependencies, email, await createSignInCode(dependencies, email))
+    return reply.code(202).send({})
+  })
+
+  app.post('/auth/verify', {
+    schema: { summary: 'Exchange a sign-in code for a token', body: verifyCodeSchema, response: { 200: signInResponseSchema } }
+  }, async ({ body: { email, code } }) => {
+    assertCodeSignInAllowed(config, email)
+    await rateLimiters.wrongGuessesPerEmail.consume(email)
+    const isRedeemed = await redeemSignInCode(dependencies, email, code)
+    if (!isRedeemed) throw new ApiError('invalid_code', 'code is wrong, expired or used, or has had too many guesses')
+    await rateLimiters.wrongGuessesPerEmail.refund(email)
+    return signInUser(dependencies, email)
+  })
+}
