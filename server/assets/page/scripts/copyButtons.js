@@ -1,0 +1,31 @@
+const CONFIRMATION_DURATION_MS = 2000
+
+// navigator.clipboard exists only in a secure context, and the page is also served over plain HTTP.
+function copyText (text) {
+  const textarea = Object.assign(document.createElement('textarea'), {
+    value: text,
+    readOnly: true,
+    className: 'visually-hidden'
+  })
+  textarea.style.position = 'fixed'
+  document.body.append(textarea)
+  textarea.select()
+  const isCopied = document.execCommand('copy')
+  textarea.remove()
+  return isCopied
+}
+
+function setCopied (button, isCopied) {
+  button.classList.toggle('is-copied', isCopied)
+  document.querySelector('#copy-status').textContent = isCopied ? 'Copied.' : ''
+}
+
+export function setUpCopyButtons () {
+  for (const button of document.querySelectorAll('[data-copy-text]')) {
+    button.addEventListener('click', () => {
+      setCopied(button, copyText(button.dataset.copyText))
+      button.focus()
+      setTimeout(() => setCopied(button, false), CONFIRMATION_DURATION_MS)
+    })
+  }
+}

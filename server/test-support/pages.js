@@ -1,0 +1,33 @@
+import { readFile, writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import { listReportObjects } from '../src/reports/reportFiles.js'
+import { execFileAsync } from './media.js'
+
+/** Submits the page's comment form, with `fields` replacing the valid defaults. */
+export function postComment (server, report, fields, options) {
+  const form = new URLSearchParams({ authorName: 'Tom Reeve', body: 'Is the batten sound?', ...fields })
+  return server.client.post(`${report.shareUrl}/comments`, form, options)
+}
+
+export async function extractArchive (archive, directory) {
+  await writeFile(path.join(directory, 'evidence.zip'), archive)
+  await execFileAsync('unzip', ['-q', 'evidence.zip', '-d', 'evidence'], { cwd: directory })
+  return path.join(directory, 'evidence')
+}
+
+export function changeOneByte (bytes) {
+  const changedBytes = Buffer.from(bytes)
+  changedBytes[Math.floor(bytes.length / 2)] ^= 1
+  return changedBytes
+}
+
+export async function changeOneByteOfFile (filePath) {
+  await writeFile(filePath, changeOneByte(await readFile(filePath)))
+}
+
+export async function corruptStoredObject ({ database, dependencies: { objectStore } }, report, { kind, index }) {
+  const { objectKey } = (await listReportObjects(database, report.id, kind))[index]
+  const bytes = await objectStore.getObject(objectKey)
+  await objectStore.deleteObject(objectKey)
+  await objectStore.putObject(objectKey, changeOneByte(bytes))
+}
