@@ -1,3 +1,5 @@
+// The report page serves this file to the browser, so it imports nothing.
+
 export function getReportTitle ({ jobName }) {
   return jobName || 'Video report'
 }

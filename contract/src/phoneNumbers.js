@@ -2,6 +2,8 @@ import { parsePhoneNumberFromString, validatePhoneNumberLength } from 'libphonen
 
 const MESSAGE_BY_LENGTH_ERROR = {
   TOO_SHORT: 'This number is too short.',
+  // Between two possible lengths, which is where typing stopped early.
+  INVALID_LENGTH: 'This number is too short.',
   TOO_LONG: 'This number is too long.',
   INVALID_COUNTRY: 'Start with the country code, like +44.'
 }

@@ -1,0 +1,89 @@
+import { createApi } from '../api/index.js'
+import { createCacheStore } from '../database/index.js'
+import {
+  isOnlineAtom, isServerReachableAtom, queueItemsAtom, recipientsAtom, uploadProgressAtom, userAtom
+} from '../state.js'
+import { createUploadEngine } from '../upload/index.js'
+import { logError } from '../utils/logError.js'
+import { showErrorToast } from '../utils/toast.js'
+import { isForeground } from './deviceState.js'
+import { persistQueries } from './queryClient.js'
+
+export const USER_CACHE_KEY = 'user'
+
+function handleEngineError (error) {
+  // A report that was cancelled offline had already been published.
+  if (error.code === 'report_immutable') showErrorToast(error)
+  else logError(error)
+}
+
+/** Connects one user's API client, cache and upload engine to the atoms that screens read. */
+export function createSession ({ adapters, database, store, queryClient }, { userId, token, onUnauthorized }) {
+  let isStopped = false
+  let stopPersistingQueries
+
+  // A response that arrives after sign-out must not show to the next user.
+  function setAtom (atom, value) {
+    if (!isStopped) store.set(atom, value)
+  }
+
+  const cache = createCacheStore(database, userId)
+  const api = createApi({
+    baseUrl: adapters.apiUrl,
+    token,
+    onUnauthorized,
+    onReachabilityChange: (isReachable) => setAtom(isServerReachableAtom, isReachable)
+  })
+  const uploadEngine = createUploadEngine({
+    database,
+    userId,
+    api,
+    videoFiles: adapters.videoFiles,
+    isOnline: () => store.get(isOnlineAtom),
+    isForeground,
+    onQueueChange: (items) => setAtom(queueItemsAtom, items),
+    onRecipientsChange: (recipients) => setAtom(recipientsAtom, recipients),
+    onProgress: (reportId, progress) => setAtom(uploadProgressAtom, (all) => ({ ...all, [reportId]: progress })),
+    onPublished: cachePublishedReport,
+    onError: handleEngineError
+  })
+
+  function cachePublishedReport (report) {
+    if (isStopped) return
+    queryClient.setQueryData(['report', report.id], report)
+    queryClient.invalidateQueries({ queryKey: ['report', report.id] })
+    queryClient.invalidateQueries({ queryKey: ['reports'] })
+  }
+
+  async function saveUser (user) {
+    if (isStopped) return
+    store.set(userAtom, user)
+    await cache.setValue(USER_CACHE_KEY, user)
+  }
+
+  /** Never rejects: without an answer the cached user stands, and the retry banner says so. */
+  function refreshUser () {
+    return api.account.getUser().then(saveUser).catch(logError)
+  }
+
+  /** Retries now everything that waits for the server. Never rejects. */
+  async function synchronize () {
+    uploadEngine.runQueue({ isEarly: true })
+    await Promise.all([refreshUser(), uploadEngine.syncRecipients(), queryClient.invalidateQueries()])
+  }
+
+  async function start (user) {
+    await saveUser(user)
+    stopPersistingQueries = await persistQueries(queryClient, cache)
+    await uploadEngine.start()
+  }
+
+  async function stop () {
+    isStopped = true
+    stopPersistingQueries()
+    queryClient.clear()
+    await uploadEngine.stop()
+  }
+
+  return { userId, api, cache, uploadEngine, saveUser, refreshUser, synchronize, start, stop }
+}
