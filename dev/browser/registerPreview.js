@@ -1,0 +1,20 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser'
+import { registerApp } from '../../src/registerApp.js'
+import { backgroundTask } from './backgroundTask.js'
+import { camera } from './camera.js'
+import { contactPicker } from './contactPicker.js'
+import { screenOrientation } from './screenOrientation.js'
+import { tokenStore } from './tokenStore.js'
+import { videoFiles } from './videoFiles.js'
+import { WebView } from './WebView.js'
+
+const standIns = { backgroundTask, camera, contactPicker, screenOrientation, tokenStore, videoFiles, WebView }
+
+export function registerPreview (billing) {
+  // The sign-on popup only hands its URL to the window that opened it.
+  if (maybeCompleteAuthSession().type === 'success') return
+
+  // A browser test sets the global, since each test has a server of its own.
+  const apiUrl = globalThis.sitereelApiUrl ?? process.env.EXPO_PUBLIC_API_URL
+  registerApp({ apiUrl, billing, ...standIns })
+}
