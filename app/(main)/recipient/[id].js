@@ -1,0 +1,1 @@
+export { RecipientFormScreen as default } from '../../../src/screens/RecipientForm/index.js'
