@@ -60,7 +60,7 @@ export function listBasemapStyles (zoom) {
     createLineStyle('roads', isPath, COLORS.path, widths.path, [2, 2]),
     createLineStyle('roads', isSurfaceRail, COLORS.rail, 0.7),
     ...listRoadStyles(widths),
-    createLineStyle('boundaries', isAgreedBorder, COLORS.boundary, zoom < 3 ? 0.4 : 1.1),
+    createLineStyle('boundaries', isAgreedBorder, COLORS.boundary, zoom < 3 ? 0.5 : 1.1),
     createLineStyle('boundaries', ({ disputed }) => disputed, COLORS.boundary, 0.7, [2, 3])
   ].filter(({ width }) => width !== 0)
 }

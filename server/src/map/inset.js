@@ -4,8 +4,8 @@ import { drawCircle, fillBox } from './primitives.js'
 import { loadWorldScene } from './scenes.js'
 import { createViewport, getZoomForResolution } from './viewport.js'
 
-const INSET_SIZE = { width: 70, height: 56 }
-const METERS_PER_PIXEL = 40_000
+const INSET_SIZE = { width: 76, height: 58 }
+const METERS_PER_PIXEL = 60_000
 const MARGIN = 10
 const BORDER_WIDTH = 2
 
@@ -25,7 +25,7 @@ export function drawInset (context, insetScene, mainViewport) {
   const center = { x: mainViewport.width - MARGIN - width / 2, y: MARGIN + height / 2 }
   const borderBox = { ...center, width: width + 2 * BORDER_WIDTH, height: height + 2 * BORDER_WIDTH }
   context.save()
-  Object.assign(context, { shadowColor: COLORS.shadow, shadowBlur: 6 })
+  Object.assign(context, { shadowColor: COLORS.shadow, shadowBlur: 10 })
   fillBox(context, borderBox, { color: COLORS.white, radius: 9 })
   context.shadowColor = 'transparent'
   fillBox(context, { ...center, width, height }, { color: COLORS.water, radius: 7 })

@@ -27,7 +27,7 @@ export const COLORS = {
   accuracyFill: 'rgba(25, 80, 176, 0.14)',
   accuracyStroke: 'rgba(25, 80, 176, 0.6)',
   panel: 'rgba(255, 255, 255, 0.85)',
-  shadow: 'rgba(14, 28, 51, 0.3)',
+  shadow: 'rgba(14, 28, 51, 0.45)',
   white: '#FFFFFF'
 }
 

@@ -16,5 +16,5 @@ export async function deleteObjects ({ objectStore, logger }, objectKeys) {
       failedCount += 1
     }
   }, { concurrency: DELETE_CONCURRENCY })
-  return { deletedCount: objectKeys.length - failedCount, failedCount }
+  return { failedCount }
 }

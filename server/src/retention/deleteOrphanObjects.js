@@ -32,13 +32,13 @@ async function filterUnreferencedKeys (database, objectKeys) {
 
 /** Deletes the objects that no row references: superseded segments, and what a crash or a failed deletion left. */
 export async function deleteOrphanObjects (dependencies) {
-  const totals = { deletedCount: 0, failedCount: 0 }
+  let orphanCount = 0
+  let failedCount = 0
   for await (const objectKeys of listCandidateKeyBatches(dependencies)) {
     const orphanKeys = await filterUnreferencedKeys(dependencies.database, objectKeys)
-    const { deletedCount, failedCount } = await deleteObjects(dependencies, orphanKeys)
-    totals.deletedCount += deletedCount
-    totals.failedCount += failedCount
+    orphanCount += orphanKeys.length
+    failedCount += (await deleteObjects(dependencies, orphanKeys)).failedCount
   }
-  if (totals.failedCount > 0) throw new Error(`failed to delete ${totals.failedCount} objects`)
-  return totals.deletedCount
+  if (failedCount > 0) throw new Error(`failed to delete ${failedCount} of ${orphanCount} orphan objects`)
+  return orphanCount
 }
