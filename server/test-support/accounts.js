@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
+import sharp from 'sharp'
 import { signInUser } from '../src/auth/signIn.js'
 
 export function createUniqueEmail (domain = 'example.com') {
@@ -36,6 +37,14 @@ export async function signInWithCode (server, email = createUniqueEmail()) {
 
 export async function createRecipient (client, { id = randomUUID(), ...overrides } = {}) {
   const response = await client.put(`/recipients/${id}`, { name: 'Tom Reeve', email: createUniqueEmail(), ...overrides })
+  assert.equal(response.statusCode, 200, response.body.message)
+  return response.body
+}
+
+/** Uploads a plain PNG of the colour `background` as the logo, and resolves to the user. */
+export async function uploadLogo (client, background = 'green') {
+  const bytes = await sharp({ create: { width: 64, height: 32, channels: 4, background } }).png().toBuffer()
+  const response = await client.put('/me/logo', bytes, { headers: { 'content-type': 'image/png' } })
   assert.equal(response.statusCode, 200, response.body.message)
   return response.body
 }

@@ -1,3 +1,6 @@
-import { deleteObjects } from './deleteObjects.js'
+import { deleteObjects } from '../retention/deleteObjects.js'
 
-export const accountJobs = [{ name: 'deleteAccountObjects', run: deleteObjects }]
+export const accountJobs = [{
+  name: 'deleteAccountObjects',
+  run: (dependencies, { objectKeys }) => deleteObjects(dependencies, objectKeys)
+}]

@@ -1,6 +1,6 @@
 import { normalizeLogo } from '../media/normalizeLogo.js'
+import { deleteObjects } from '../retention/deleteObjects.js'
 import { readEncryptedObject, writeEncryptedObject } from '../storage/encryptedObjects.js'
-import { deleteObjects } from './deleteObjects.js'
 import { updateUser } from './users.js'
 
 /** Stores a new logo and leaves the earlier one, which old reports may show. */
@@ -27,12 +27,13 @@ export async function readLogo ({ database, objectStore, keyring }, logoId) {
 
 /** Deletes the logos that no user and no report references, and returns their number. */
 export async function deleteUnusedLogos (dependencies) {
-  const selectReferences = (table) => dependencies.database.selectFrom(table).select('id').whereRef('logoId', '=', 'logos.id')
-  const logos = await dependencies.database.deleteFrom('logos')
+  const { database } = dependencies
+  const selectReferences = (table) => database.selectFrom(table).select('id').whereRef('logoId', '=', 'logos.id')
+  const logos = await database.deleteFrom('logos')
     .where(({ not, exists }) => not(exists(selectReferences('users'))))
     .where(({ not, exists }) => not(exists(selectReferences('reports'))))
     .returning('objectKey')
     .execute()
-  await deleteObjects(dependencies, { objectKeys: logos.map(({ objectKey }) => objectKey) })
+  await deleteObjects(dependencies, logos.map(({ objectKey }) => objectKey))
   return logos.length
 }

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours'
 
-export const MAX_ALERTS_PER_DAY = 2000
+const MAX_ALERTS_PER_DAY = 2000
 
 /**
  * Counts one alert against the user's daily limit. The HTTP rate limiter cannot serve here: its windows

@@ -13,7 +13,7 @@ function discoverProvider ({ issuer, clientId, clientSecret }) {
   })
 }
 
-/** Returns the provider's sign-in URL, and the `checks` that fetchClaims needs to verify the response. */
+/** Returns the provider's sign-in URL, and the values that fetchClaims needs to verify the response. */
 export async function createAuthorizationRequest (config, provider, loginHint) {
   const checks = {
     state: openid.randomState(),
@@ -29,7 +29,7 @@ export async function createAuthorizationRequest (config, provider, loginHint) {
     code_challenge_method: 'S256',
     login_hint: loginHint
   })
-  return { authorizationUrl: authorizationUrl.href, checks }
+  return { authorizationUrl: authorizationUrl.href, ...checks }
 }
 
 /** Exchanges the code in `callbackUrl` and returns the user's claims. */

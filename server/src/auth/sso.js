@@ -2,6 +2,7 @@ import { ApiError, emailSchema } from '@sitereel/contract'
 import { addMinutes } from 'date-fns/addMinutes'
 import { findOidcProvider, getEmailDomain } from './emailDomains.js'
 import { createAuthorizationRequest, fetchClaims } from './oidcClient.js'
+import { hashSecret } from './secrets.js'
 import { createSsoCode } from './ssoCodes.js'
 
 const SSO_REQUEST_TTL_MINUTES = 10
@@ -12,17 +13,23 @@ export async function startSso ({ config, database, clock }, { email, codeChalle
   const provider = findOidcProvider(config, domain)
   if (!provider) throw new ApiError('sso_not_configured', `domain ${domain} has no OIDC provider`)
 
-  const { authorizationUrl, checks } = await createAuthorizationRequest(config, provider, email).catch((error) => {
+  const request = await createAuthorizationRequest(config, provider, email).catch((error) => {
     throw new ApiError('service_unavailable', `OIDC discovery failed for domain ${domain}`, { cause: error })
   })
-  const expiresAt = addMinutes(clock.now(), SSO_REQUEST_TTL_MINUTES)
-  await database.insertInto('ssoRequests').values({ ...checks, domain, appCodeChallenge: codeChallenge, expiresAt }).execute()
-  return authorizationUrl
+  await database.insertInto('ssoRequests').values({
+    stateHash: hashSecret(request.state),
+    domain,
+    nonce: request.nonce,
+    providerCodeVerifier: request.providerCodeVerifier,
+    appCodeChallenge: codeChallenge,
+    expiresAt: addMinutes(clock.now(), SSO_REQUEST_TTL_MINUTES)
+  }).execute()
+  return request.authorizationUrl
 }
 
 function consumeSsoRequest ({ database, clock }, state) {
   return database.deleteFrom('ssoRequests')
-    .where('state', '=', state)
+    .where('stateHash', '=', hashSecret(state))
     .where('expiresAt', '>', clock.now())
     .returningAll()
     .executeTakeFirst()
@@ -42,13 +49,15 @@ function validateClaims (provider, claims) {
 /** Verifies the provider's response and returns the query of the redirect to the app: `{ code }` or `{ error }`. */
 export async function completeSso (dependencies, callbackUrl) {
   const { config, logger } = dependencies
-  const ssoRequest = await consumeSsoRequest(dependencies, callbackUrl.searchParams.get('state'))
+  const state = callbackUrl.searchParams.get('state') ?? ''
+  const ssoRequest = await consumeSsoRequest(dependencies, state)
   if (!ssoRequest) return { error: 'sso_expired' }
   if (callbackUrl.searchParams.get('error') === 'access_denied') return { error: 'sso_cancelled' }
 
   const provider = findOidcProvider(config, ssoRequest.domain)
   try {
-    const { email, error } = validateClaims(provider, await fetchClaims(provider, callbackUrl, ssoRequest))
+    const claims = await fetchClaims(provider, callbackUrl, { ...ssoRequest, state })
+    const { email, error } = validateClaims(provider, claims)
     return error ? { error } : { code: await createSsoCode(dependencies, email, ssoRequest.appCodeChallenge) }
   } catch (error) {
     // The error's cause can hold the provider's tokens, so only its description is logged.

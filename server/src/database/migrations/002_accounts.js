@@ -64,7 +64,7 @@ export async function up (database) {
     );
 
     create table sso_requests (
-      state text primary key,
+      state_hash bytea primary key,
       domain text not null,
       nonce text not null,
       provider_code_verifier text not null,
