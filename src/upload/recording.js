@@ -61,7 +61,7 @@ export async function startRecording (context, { id: reportId, mode, jobName, re
     const state = isInterrupted ? 'draft' : 'queued'
     await updateRow({ ...footage, state, isInterrupted, durationS, segmentsUploaded: liveUpload?.sentHashes.size ?? 0 })
     const item = await queueStore.getItem(reportId)
-    if (liveUpload) scheduler.sendLiveReport(reportId, liveUpload.sentHashes)
+    if (liveUpload && !isInterrupted) scheduler.sendLiveReport(reportId, liveUpload.sentHashes)
     else scheduler.sendDueReports()
     if (jobName) await trackTask(addRecentJobName(context, jobName))
     await emitQueue()

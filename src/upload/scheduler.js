@@ -15,7 +15,6 @@ export function createScheduler (context) {
   const { queueStore, leases, attempts, uplink, signal, isOnline, emitQueue, trackTask } = context
   const runSerially = createSerialRunner()
   const earlyReportIds = new Set()
-  const canSend = () => isOnline() && !signal.aborted
   let timer
   signal.addEventListener('abort', () => clearTimeout(timer))
 
@@ -62,7 +61,7 @@ export function createScheduler (context) {
 
     /** Sends the rest of a Live recording at once, ahead of any report that is being sent. */
     sendLiveReport (reportId, sentHashes) {
-      if (!canSend()) return
+      if (signal.aborted || !isOnline()) return
       const attempt = uplink.runWithPriority(reportId, () => attempts.runAttempt(reportId, { sentHashes }))
       trackTask(attempt.then(sendDueReports))
     }
