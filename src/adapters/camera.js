@@ -66,5 +66,7 @@ export const camera = {
     await Camera.requestMicrophonePermissionsAsync()
   },
 
-  openSettings: () => Linking.openSettings()
+  async openSettings () {
+    await Linking.openSettings()
+  }
 }

@@ -19,14 +19,12 @@ export const screenOrientation = {
     await lockAsync(LOCK_BY_ORIENTATION[await getOrientationAsync()])
   },
 
-  /** Calls `listener(orientation)` after each rotation, starting from portrait. Returns an unsubscribe function. */
-  addRotationListener (listener) {
-    let lastOrientation = Orientation.PORTRAIT_UP
+  /** Calls `listener` with any orientation other than `knownOrientation`. Returns an unsubscribe function. */
+  addRotationListener (knownOrientation, listener) {
     // Android emits no event for a rotation from one landscape orientation to the other.
     const intervalId = setInterval(async () => {
       const orientation = await getOrientationAsync()
-      if (orientation !== lastOrientation) listener(orientation)
-      lastOrientation = orientation
+      if (orientation !== knownOrientation) listener(orientation)
     }, POLL_INTERVAL_MS)
     return () => clearInterval(intervalId)
   }

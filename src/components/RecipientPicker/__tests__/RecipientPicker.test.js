@@ -1,0 +1,91 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { PRIYA, TOM } from '../../../../test-support/fixtures.js'
+import { pressButton } from '../../../../test-support/interactions.js'
+import { renderSignedInApp } from '../../../../test-support/renderApp.js'
+
+function createCustomers (count, fields) {
+  return Array.from({ length: count }, (_, index) => (
+    { name: `Customer ${index}`, email: `customer${index}@example.com`, ...fields }
+  ))
+}
+
+async function openPicker (recipients = [PRIYA, { ...TOM, isDefault: false }]) {
+  await renderSignedInApp({ recipients })
+  await screen.findAllByLabelText(/^Remove /)
+  await pressButton('Add recipient')
+  await screen.findByText('Send to')
+}
+
+const getOption = (name) => screen.getByRole('checkbox', { name })
+const searchFor = (query) => fireEvent.changeText(screen.getByLabelText('Search recipients'), query)
+
+test('each row shows the addresses that will be alerted', async () => {
+  await openPicker()
+
+  expect(getOption(/Tom Reeve/)).toHaveTextContent(/tom@example\.com.*\+44 7700 900318/)
+})
+
+test('Done applies the selection', async () => {
+  await openPicker()
+
+  await fireEvent.press(getOption(/Tom Reeve/))
+  await pressButton('Done · 2 selected')
+
+  expect(await screen.findByRole('button', { name: 'Remove Tom Reeve' })).toBeOnTheScreen()
+})
+
+test('Close discards the selection', async () => {
+  await openPicker()
+  await fireEvent.press(getOption(/Tom Reeve/))
+
+  await pressButton('Close')
+
+  await waitFor(() => expect(screen.queryByText('Send to')).toBeNull())
+  await pressButton('Add recipient')
+  expect(await screen.findByRole('checkbox', { name: /Tom Reeve/ })).not.toBeChecked()
+})
+
+test('a search filters the rows and keeps the selection', async () => {
+  await openPicker()
+
+  await searchFor('07700 900')
+
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/Tom Reeve/)
+  expect(screen.getByText('Done · 1 selected')).toBeOnTheScreen()
+})
+
+test('a search without a match says so', async () => {
+  await openPicker()
+
+  await searchFor('Harbour')
+
+  expect(screen.getByText('Nothing for “Harbour”')).toBeOnTheScreen()
+})
+
+test('a new recipient is selected on return to the picker', async () => {
+  await openPicker()
+
+  await pressButton('New recipient')
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Dan Whitlock')
+  await fireEvent.changeText(screen.getByLabelText('Email'), 'dan@example.com')
+  await pressButton(/^Save/)
+
+  expect(await screen.findByRole('checkbox', { name: /Dan Whitlock/ })).toBeChecked()
+  expect(screen.getByText('Done · 2 selected')).toBeOnTheScreen()
+})
+
+test('the 51st recipient is refused with a message', async () => {
+  await openPicker([...createCustomers(50, { isDefault: true }), { ...TOM, isDefault: false }])
+  await searchFor('Reeve')
+
+  await fireEvent.press(getOption(/Tom Reeve/))
+
+  expect(await screen.findByText('A report can go to 50 people at most.')).toBeOnTheScreen()
+  expect(getOption(/Tom Reeve/)).not.toBeChecked()
+})
+
+test('a long list renders only its first rows', async () => {
+  await openPicker([PRIYA, ...createCustomers(300, { isDefault: false })])
+
+  expect(screen.getAllByRole('checkbox').length).toBeLessThan(50)
+})
