@@ -4,11 +4,14 @@ import { backgroundTask } from './backgroundTask.js'
 import { camera } from './camera.js'
 import { contactPicker } from './contactPicker.js'
 import { screenOrientation } from './screenOrientation.js'
+import { screenReader } from './screenReader.js'
 import { tokenStore } from './tokenStore.js'
 import { videoFiles } from './videoFiles.js'
 import { WebView } from './WebView.js'
 
-const standIns = { backgroundTask, camera, contactPicker, screenOrientation, tokenStore, videoFiles, WebView }
+const standIns = {
+  backgroundTask, camera, contactPicker, screenOrientation, screenReader, tokenStore, videoFiles, WebView
+}
 
 export function registerPreview (billing) {
   // The sign-on popup only hands its URL to the window that opened it.

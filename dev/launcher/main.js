@@ -1,52 +1,15 @@
-import { once } from 'node:events'
-import { startControls } from '../controls/controlsServer.js'
-import { seedTestAccount, TEST_LOGIN } from '../seed/testAccount.js'
-import { SSO_DOMAIN, startDevServer } from '../server/devServer.js'
-import { spawnExpo } from './expo.js'
-import { startInbox } from './inbox.js'
 import { assertFfmpegInstalled, assertPortFree, createDatabaseIfMissing } from './prerequisites.js'
 import { readSettings } from './settings.js'
 
-function printAddresses (ports, publicUrl) {
-  console.log(`
-  Preview       http://localhost:${ports.PREVIEW_PORT}
-  Mail inbox    http://127.0.0.1:${ports.INBOX_PORT}
-  Dev controls  http://127.0.0.1:${ports.CONTROLS_PORT}
-  Server        ${publicUrl}
-
-  Test login    ${TEST_LOGIN} (its code appears here and in the inbox)
-  Sign-on       any address at ${SSO_DOMAIN}
-`)
-}
-
-async function runServices (settings) {
-  const { ports } = settings
+try {
+  const settings = readSettings(process.env)
   await assertFfmpegInstalled()
-  for (const [variableName, port] of Object.entries(ports)) await assertPortFree(variableName, port)
+  for (const [variableName, port] of Object.entries(settings.ports)) await assertPortFree(variableName, port)
   await createDatabaseIfMissing(settings.databaseUrl)
 
-  const inbox = await startInbox({ smtpPort: ports.SMTP_PORT, webPort: ports.INBOX_PORT })
-  const server = await startDevServer(settings)
-  const controls = await startControls(server.dependencies, ports.CONTROLS_PORT)
-  await seedTestAccount(server.dependencies)
-
-  const { publicUrl } = server.dependencies.config
-  printAddresses(ports, publicUrl)
-  const expo = spawnExpo(['start', '--port', String(ports.PREVIEW_PORT)], {
-    EXPO_PUBLIC_API_URL: publicUrl,
-    REACT_NATIVE_PACKAGER_HOSTNAME: settings.publicHost
-  })
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill())
-
-  // In a terminal Expo reads Ctrl-C as a key, so its exit is what stops the rest.
-  const [exitCode] = await once(expo, 'exit')
-  await Promise.all([controls.close(), server.close()])
-  await inbox.stop()
-  return exitCode ?? 0
-}
-
-try {
-  process.exit(await runServices(readSettings(process.env)))
+  // Imported after the checks, so that their message comes at once and without any library's warning.
+  const { runServices } = await import('./services.js')
+  process.exit(await runServices(settings))
 } catch (error) {
   console.error(`sitereel: ${error.message}`)
   process.exit(1)

@@ -1,8 +1,10 @@
 import cors from '@fastify/cors'
 import createPlugin from 'fastify-plugin'
 
-/** The web view's stand-in is an iframe on the preview's origin. */
-async function allowFraming (request, reply) {
+/** The preview, on another origin, frames the report page, shows the logo and opens sign-on in a popup. */
+async function relaxSecurityHeaders (request, reply) {
+  reply.header('cross-origin-opener-policy', 'unsafe-none')
+  reply.header('cross-origin-resource-policy', 'cross-origin')
   const policy = reply.getHeader('content-security-policy')
   if (policy) reply.header('content-security-policy', policy.replace("frame-ancestors 'none'", 'frame-ancestors *'))
 }
@@ -27,7 +29,7 @@ function createSsoRedirectHook () {
 export const previewPlugins = [
   createPlugin(async (app) => {
     await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 600 })
-    app.addHook('onSend', allowFraming)
+    app.addHook('onSend', relaxSecurityHeaders)
     app.addHook('onSend', createSsoRedirectHook())
   })
 ]
