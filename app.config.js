@@ -16,6 +16,7 @@ const PLUGINS = [
   }],
   ['expo-location', {
     locationWhenInUsePermission: 'Sitereel adds a map of where you filmed to each report.',
+    locationFullAccuracyPermission: false,
     locationAlwaysAndWhenInUsePermission: false,
     locationAlwaysPermission: false,
     motionUsagePermission: false
@@ -51,7 +52,12 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // Local networking lets a development build reach the dev server.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } }
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },

@@ -1,7 +1,8 @@
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
-import neostandard, { resolveIgnoresFromGitignore } from 'neostandard'
+import neostandard from 'neostandard'
 
+const GENERATED_DIRECTORIES = ['**/.expo/', '**/build/', '.data/', 'android/', 'ios/']
 const TEST_FILES = ['**/__tests__/**', '**/test-support/**']
 
 const DEV_IMPORTS = {
@@ -14,7 +15,7 @@ const UI_IMPORTS = {
 }
 
 // neostandard applies its JSX rules to .jsx files only.
-const standardConfigs = neostandard({ ignores: resolveIgnoresFromGitignore() }).map((config) =>
+const standardConfigs = neostandard({ ignores: GENERATED_DIRECTORIES }).map((config) =>
   config.name === 'neostandard/jsx' ? { ...config, files: ['**/*.js'], ignores: [] } : config
 )
 
