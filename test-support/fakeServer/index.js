@@ -1,5 +1,4 @@
-import { once } from 'node:events'
-import { createServer } from 'node:http'
+import { startLoopbackServer } from '../loopbackServer.js'
 import { createControls } from './controls.js'
 import { assertRoute, handleCall, parseCall } from './router.js'
 import { createStore } from './store.js'
@@ -26,18 +25,12 @@ export async function startFakeServer () {
     rule.fault({ call, response, handle })
   }
 
-  // Without a keep-alive timeout, the server never closes a connection that a slow test is about to reuse.
-  const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {
-    const chunks = []
-    request.on('data', (chunk) => chunks.push(chunk))
-    request.on('end', () => answerCall(parseCall(request, Buffer.concat(chunks)), response))
-  })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
-  store.url = `http://127.0.0.1:${server.address().port}`
+  const server = await startLoopbackServer((request, body, response) => answerCall(parseCall(request, body), response))
+  store.url = server.url
 
   return {
+    ...server,
     ...createControls(store),
-    url: store.url,
     calls,
 
     listCalls (route) {
@@ -53,11 +46,6 @@ export async function startFakeServer () {
 
     clearFaults () {
       faultRules = []
-    },
-
-    async close () {
-      server.close().closeAllConnections()
-      await once(server, 'close')
     }
   }
 }

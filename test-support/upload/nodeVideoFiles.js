@@ -6,6 +6,12 @@ import { dirname, join } from 'node:path'
 import { text } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
 
+export async function hashFile (filePath) {
+  const hash = createHash('sha256')
+  await pipeline(createReadStream(filePath, { highWaterMark: 1024 ** 2 }), hash)
+  return hash.digest('hex')
+}
+
 /** The part of the `videoFiles` adapter that the upload engine uses, over the files in `directory`. */
 export function createNodeVideoFiles (directory) {
   const resolvePath = (path) => join(directory, path)
@@ -14,6 +20,7 @@ export function createNodeVideoFiles (directory) {
   return {
     getSize,
     hashBytes: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+    hashFile: (path) => hashFile(resolvePath(path)),
     deleteFile: (path) => rm(resolvePath(path), { force: true }),
 
     async listCameraFiles () {
@@ -26,12 +33,6 @@ export function createNodeVideoFiles (directory) {
       const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset)
         .finally(() => handle.close())
       return bytesRead === length ? buffer : buffer.slice(0, bytesRead)
-    },
-
-    async hashFile (path) {
-      const hash = createHash('sha256')
-      await pipeline(createReadStream(resolvePath(path)), hash)
-      return hash.digest('hex')
     },
 
     async moveFile (sourcePath, destinationPath) {

@@ -9,6 +9,8 @@ import { openTestDatabase } from '../sqlite.js'
 import { waitUntil } from '../waitUntil.js'
 import { createNodeVideoFiles } from './nodeVideoFiles.js'
 
+const BACKGROUND_TASK_DURATION_MS = 60_000
+
 /** Wraps the async methods of `storage` so that they have no effect once `killSignal` aborts. */
 function bindToProcess (storage, killSignal) {
   return Object.fromEntries(Object.keys(storage).map((name) => [name, async (...parameters) => {
@@ -39,7 +41,6 @@ export async function createDevice ({ baseUrl, account }) {
     alreadySentIds: [],
     errors: [],
 
-    /** An engine that is not started, as in the background task. */
     createEngine () {
       const engine = createUploadEngine({
         database: bindToProcess(database, processController.signal),
@@ -63,6 +64,8 @@ export async function createDevice ({ baseUrl, account }) {
       device.engine = device.createEngine()
       await device.engine.start()
     },
+
+    runBackgroundTask: () => device.createEngine().runQueue({ deadlineMs: Date.now() + BACKGROUND_TASK_DURATION_MS }),
 
     /** Ends every engine without letting it write anything more. */
     async killApp () {

@@ -6,16 +6,12 @@ import {
 } from '../../../test-support/upload/setUpEngine.js'
 import { queueReport } from '../../../test-support/upload/testRecording.js'
 
-function runBackgroundTask (device) {
-  return device.createEngine().runQueue({ deadlineMs: Date.now() + MINUTE_MS })
-}
-
 test('the background task sends a queued report and waits for its publication', async (t) => {
   const { server, device } = await setUpEngine(t)
   const report = await queueReport(device)
   await device.killApp()
 
-  await runBackgroundTask(device)
+  await device.runBackgroundTask()
 
   assertPublishedVideo(server, report)
   assert.ok(!device.hasFile(report.item.localFileUri))
@@ -26,7 +22,7 @@ test('the background task ends at its deadline, without counting the attempt', a
   const { id } = await queueReport(device)
   await device.killApp()
   server.addFault(SEGMENT_ROUTE, faults.holdRequest())
-  const backgroundTask = runBackgroundTask(device)
+  const backgroundTask = device.runBackgroundTask()
   await waitForCalls(server, SEGMENT_ROUTE)
 
   clock.tick(MINUTE_MS)
@@ -39,7 +35,7 @@ test('the background task leaves alone a report that the app is sending', async 
   const { clock, server, device } = await setUpHangingUpload(t)
   await clock.tickAsync(15_000)
 
-  await runBackgroundTask(device)
+  await device.runBackgroundTask()
 
   assert.equal(server.listCalls(CREATE_ROUTE).length, 1)
 })
@@ -69,7 +65,7 @@ test('a lease expires when the clock is set back', async (t) => {
   await device.killApp()
 
   clock.setSystemTime(Date.now() - 60 * MINUTE_MS)
-  await runBackgroundTask(device)
+  await device.runBackgroundTask()
 
   assertPublishedVideo(server, report)
 })
