@@ -10,9 +10,10 @@ const POSTER_TIME_S = 1.5
 
 /** Returns an upright JPEG of the last key frame before POSTER_TIME_S, so that only one frame is decoded. */
 export async function createPoster (source, probe) {
+  const seekTimeS = Math.min(POSTER_TIME_S, probe.durationS / 2)
   const poster = await runFfmpeg(source, {
-    inputArguments: ['-threads', '1', '-noaccurate_seek', '-ss', Math.min(POSTER_TIME_S, probe.durationS / 2).toFixed(3)],
-    outputArguments: [
+    getArguments: (sourceArguments) => [
+      '-threads', '1', '-noaccurate_seek', '-ss', seekTimeS.toFixed(3), ...sourceArguments,
       '-map', `0:i:${probe.videoTrackId}`, '-frames:v', '1', '-fps_mode', 'passthrough',
       '-vf', getVideoFilterChain(probe, JPEG_PICTURE), '-pix_fmt', 'yuvj420p', '-q:v', '4', '-f', 'mjpeg'
     ],

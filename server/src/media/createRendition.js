@@ -14,10 +14,21 @@ const VIDEO_ARGUMENTS = [
   // Fragmented MP4 has no edit list to cancel the delay of B-frames, which would put the picture behind the sound.
   '-bf', '0'
 ]
-const AUDIO_ARGUMENTS = ['-c:a', 'aac', '-b:a', '128k', '-ac', '2', '-ar', '48000']
 const CONTAINER_ARGUMENTS = [
   '-map_metadata', '-1', '-map_chapters', '-1', '-f', 'mp4', '-movflags', 'empty_moov+frag_keyframe+default_base_moof'
 ]
+
+/**
+ * A microphone can fail during a recording. Silence fills those gaps,
+ * because the remuxer reads a pipe and cannot search ahead for the next audio packet.
+ */
+function getAudioArguments ({ audioTrackId, durationS }) {
+  if (audioTrackId === null) return []
+  return [
+    '-map', `1:i:${audioTrackId}`, '-af', `aresample=48000:async=1:first_pts=0,apad=whole_dur=${durationS.toFixed(3)}`,
+    '-c:a', 'aac', '-b:a', '128k', '-ac', '2'
+  ]
+}
 
 /** FFmpeg can write only fragmented MP4 to a pipe, and browsers read all of its fragments before they play. */
 async function remuxToOrdinaryMp4 (fragmentedStream, writable) {
@@ -37,9 +48,11 @@ async function remuxToOrdinaryMp4 (fragmentedStream, writable) {
  */
 export async function createRendition (source, probe, segmentOptions) {
   await runFfmpeg(source, {
-    outputArguments: [
+    getArguments: (sourceArguments) => [
+      // The audio comes from a second input, because FFmpeg pads a track only once its whole input has ended.
+      ...sourceArguments, ...sourceArguments,
       '-map', `0:i:${probe.videoTrackId}`, '-vf', getVideoFilterChain(probe, RENDITION_PICTURE), ...VIDEO_ARGUMENTS,
-      ...(probe.audioTrackId === null ? [] : ['-map', `0:i:${probe.audioTrackId}`, ...AUDIO_ARGUMENTS]),
+      ...getAudioArguments(probe),
       ...CONTAINER_ARGUMENTS
     ],
     timeoutMs: TIMEOUT_MS,

@@ -4,6 +4,7 @@ import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny'
 // The Baseline, Main and High profiles of H.264 are 8-bit 4:2:0.
 const BROWSER_VIDEO_CODEC_PATTERN = /^avc1\.(42|4d|64)/i
 const BROWSER_AUDIO_CODECS = ['aac', 'opus']
+const METADATA_ONLY = { metadataOnly: true }
 
 async function isPlayableInBrowsers (input, videoTrack, audioTrack) {
   // Browsers disagree on which of several video tracks to play.
@@ -14,31 +15,33 @@ async function isPlayableInBrowsers (input, videoTrack, audioTrack) {
 }
 
 /** The index of a truncated file lists frames that the file lacks, and only the stored frames count. */
-async function computePlayableDurationS (videoTrack) {
+async function measureStoredFrames (videoTrack) {
   const packetSink = new EncodedPacketSink(videoTrack)
-  const lastPacket = await packetSink.getPacket(Infinity, { metadataOnly: true })
-  const packets = lastPacket ? [lastPacket] : packetSink.packets(undefined, undefined, { metadataOnly: true })
+  if (!await packetSink.getFirstPacket(METADATA_ONLY)) throw new Error('its video track has no frame')
+  const lastPacket = await packetSink.getPacket(Infinity, METADATA_ONLY)
+  if (lastPacket) return { durationS: lastPacket.timestamp + lastPacket.duration, isTruncated: false }
+
   let durationS = 0
-  for await (const packet of packets) durationS = Math.max(durationS, packet.timestamp + packet.duration)
-  return durationS
+  for await (const packet of packetSink.packets(undefined, undefined, METADATA_ONLY)) {
+    durationS = Math.max(durationS, packet.timestamp + packet.duration)
+  }
+  return { durationS, isTruncated: true }
 }
 
 async function describeInput (input) {
   const videoTrack = await input.getPrimaryVideoTrack()
   if (!videoTrack) throw new Error('it has no video track')
-  if (!await new EncodedPacketSink(videoTrack).getFirstPacket({ metadataOnly: true })) {
-    throw new Error('its video track has no frame')
-  }
+  const { durationS, isTruncated } = await measureStoredFrames(videoTrack)
   const audioTrack = await input.getPrimaryAudioTrack()
   return {
     container: await input.getFormat() === QTFF ? 'mov' : 'mp4',
-    durationS: await computePlayableDurationS(videoTrack),
+    durationS,
     width: await videoTrack.getDisplayWidth(),
     height: await videoTrack.getDisplayHeight(),
     isHdr: await videoTrack.hasHighDynamicRange(),
     videoTrackId: videoTrack.id,
     audioTrackId: audioTrack?.id ?? null,
-    needsRendition: !await isPlayableInBrowsers(input, videoTrack, audioTrack)
+    needsRendition: isTruncated || !await isPlayableInBrowsers(input, videoTrack, audioTrack)
   }
 }
 

@@ -45,6 +45,14 @@ for (const [frameRate, expectedFrameRate] of [[30, '30/1'], [240, '60/1']]) {
   })
 }
 
+test('audio that ends early is padded to the end of the video', async () => {
+  const video = await generateVideo({ durationS: 4, outputArguments: ['-af', 'atrim=end=1'] })
+
+  const [, audioStream] = await listStreams(await transcodeVideo(video))
+
+  assert.equal(Math.round(audioStream.duration), 4)
+})
+
 for (const { description, generate } of TRUNCATED_VIDEOS) {
   test(`${description} is transcoded as far as it plays`, async () => {
     const [videoStream] = await listStreams(await transcodeVideo(await generate()))

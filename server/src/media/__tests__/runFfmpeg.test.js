@@ -6,7 +6,11 @@ import { generateVideo } from '../../../test-support/media.js'
 import { createBufferSource, createFailingSource } from '../../../test-support/mediaInspection.js'
 import { runFfmpeg } from '../runFfmpeg.js'
 
-const COPY_OPTIONS = { outputArguments: ['-c', 'copy', '-f', 'nut'], timeoutMs: 60_000, readOutput: buffer }
+const COPY_OPTIONS = {
+  getArguments: (sourceArguments) => [...sourceArguments, '-c', 'copy', '-f', 'nut'],
+  timeoutMs: 60_000,
+  readOutput: buffer
+}
 
 test('a read that fails halfway rejects instead of giving a short output', async () => {
   const video = await generateVideo({ durationS: 4, outputArguments: ['-movflags', 'faststart'] })
