@@ -24,7 +24,9 @@ export async function getEntitlement ({ database, clock }, userId) {
 export async function assertEntitledToRecord (dependencies, userId, recordedAt) {
   const recordedDate = new Date(recordedAt)
   const entitlement = await getEntitlement(dependencies, userId)
-  if (entitlement.state === 'expired' && !isEntitledAt(entitlement, recordedDate)) {
+  // A phone that was offline at renewsAt still saw `active`, and recorded during the grace period.
+  const wasEntitled = isEntitledAt({ ...entitlement, state: 'active' }, recordedDate)
+  if (entitlement.state === 'expired' && !wasEntitled) {
     throw new ApiError('entitlement_expired', `the entitlement ended before recordedAt ${recordedDate.toISOString()}`)
   }
 }

@@ -91,6 +91,18 @@ for (const [dayCount, expectedState] of [[29, 'active'], [30, 'expired']]) {
   })
 }
 
+for (const [dayCount, expectedStatus] of [[6, 201], [7, 402]]) {
+  test(`a report recorded ${dayCount} days after a subscription ended gets ${expectedStatus}`, async () => {
+    const { client, receipt } = await createSubscriber()
+    receiptVerifier.cancelSubscription(receipt)
+    await advanceTime(server, { days: 30 + dayCount })
+
+    const response = await client.post('/reports', buildReportBody({ recordedAt: server.clock.now() }))
+
+    assert.equal(response.statusCode, expectedStatus)
+  })
+}
+
 test('the receipt of an ended subscription is refused', async () => {
   const { client, receipt } = await createSubscriber()
   receiptVerifier.cancelSubscription(receipt)
