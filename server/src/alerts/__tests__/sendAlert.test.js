@@ -44,6 +44,24 @@ test('a rejected address fails at once and does not block the other alert', asyn
   assert.deepEqual(await getAlertSummaries(client, report.id), ['email failed address_rejected', 'sms sent'])
 })
 
+test('an SMTP server that refuses to relay gives message_rejected, not address_rejected', async () => {
+  server.smtp.setFailure(554)
+
+  const { client, report } = await publishToRecipient(server)
+
+  assert.deepEqual(await getAlertSummaries(client, report.id), ['email failed message_rejected'])
+})
+
+test('an alert still pending when its report expires is not sent', async () => {
+  server.smtp.setFailure(451)
+  const { recipient } = await publishToRecipient(server)
+  server.smtp.setFailure(null)
+
+  await advanceTime(server, { days: 366 })
+
+  assert.deepEqual(server.smtp.getMessagesTo(recipient.email), [])
+})
+
 test('an alert is sent once a temporary SMTP failure ends', async () => {
   server.smtp.setFailure(451)
   const { client, recipient, report } = await publishToRecipient(server)
