@@ -30,10 +30,12 @@ function createProvider ({ issuer, clientId, clientSecret }, redirectUri) {
       token_endpoint_auth_method: 'client_secret_post'
     }],
     claims: { email: ['email', 'email_verified'] },
-    features: { devInteractions: { enabled: false } },
+    features: { devInteractions: { enabled: false }, rpInitiatedLogout: { enabled: false } },
     findAccount,
     interactions: { policy: createInteractionPolicy() },
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
+    // The default error page loads a web font from another origin.
+    renderError: (context, errorResponse) => { context.body = errorResponse },
     ttl: { AccessToken: TTL_S, Grant: TTL_S, IdToken: TTL_S, Interaction: TTL_S, Session: TTL_S }
   })
 }

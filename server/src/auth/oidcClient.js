@@ -42,6 +42,7 @@ export async function fetchClaims (provider, callbackUrl, { state, nonce, provid
   })
   const claims = tokens.claims()
   // A provider may leave either claim out of the ID token, and return it from UserInfo only.
-  if ('email' in claims && 'email_verified' in claims) return claims
+  const hasEmailClaims = 'email' in claims && 'email_verified' in claims
+  if (hasEmailClaims || !configuration.serverMetadata().userinfo_endpoint) return claims
   return { ...claims, ...await openid.fetchUserInfo(configuration, tokens.access_token, claims.sub) }
 }
