@@ -1,0 +1,1 @@
+export { DraftDetailScreen as default } from '../../../src/screens/DraftDetail/index.js'

@@ -1,0 +1,1 @@
+export { SendingScreen as default } from '../../../src/screens/Sending/index.js'

@@ -1,0 +1,31 @@
+import { router } from 'expo-router'
+import { SendButton } from '../../../components/reports/SendButton.js'
+import { Button, ButtonRow } from '../../../components/ui/index.js'
+import { useAdapters } from '../../../contexts/AdaptersContext.js'
+import { useSendReport } from '../../../hooks/useSendReport.js'
+import { hasLocalVideo } from '../../../utils/queueItems.js'
+import { showErrorToast } from '../../../utils/toast.js'
+
+export function DraftActions ({ item, onDelete }) {
+  const { videoFiles } = useAdapters()
+  const { mutate: sendReport } = useSendReport()
+  const hasVideo = hasLocalVideo(item)
+  const isUploading = item.state === 'uploading'
+  const openSending = () => router.replace(`/sending/${item.reportId}`)
+  const saveVideo = () => videoFiles.shareFile(item.localFileUri).catch(showErrorToast)
+
+  return (
+    <>
+      {isUploading && <Button label='View progress' icon='cloud-upload-outline' onPress={openSending} />}
+      {!isUploading && hasVideo && (
+        <SendButton item={item} onSend={() => sendReport(item.reportId, { onSuccess: openSending })} />
+      )}
+      <ButtonRow>
+        {item.state === 'failed' && hasVideo && (
+          <Button label='Save video' icon='download-outline' variant='outline' onPress={saveVideo} />
+        )}
+        <Button label='Delete draft' icon='trash-outline' variant='danger' onPress={onDelete} />
+      </ButtonRow>
+    </>
+  )
+}
