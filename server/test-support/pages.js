@@ -1,7 +1,19 @@
 import { readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
+import { addSeconds } from 'date-fns'
 import { listReportObjects } from '../src/reports/reportFiles.js'
 import { execFileAsync } from './media.js'
+import { buildReportBody, getDigest, waitUntilPublished } from './reports.js'
+
+/** Publishes a report from a phone whose clock is `clockOffsetS` ahead of the server's. */
+export async function createReportWithClockOffset (server, clockOffsetS, { client, video, ...fields }) {
+  const body = buildReportBody({ ...getDigest(video), ...fields })
+  const headers = { 'x-device-time': addSeconds(server.clock.now(), clockOffsetS).toISOString() }
+  await client.post('/reports', body, { headers })
+  await client.put(`/reports/${body.id}/file`, video)
+  await server.drainJobs()
+  return waitUntilPublished(client, body.id)
+}
 
 /** Submits the page's comment form, with `fields` replacing the valid defaults. */
 export function postComment (server, report, fields, options) {

@@ -23,7 +23,7 @@ const pageCss = STYLESHEETS_IN_CASCADE_ORDER.map((name) => readOwnFile(`styles/$
 export const assetsByName = new Map([
   ['page.css', Buffer.from(fontFaceCss + pageCss)],
   ['mark.svg', readOwnFile('mark.svg')],
-  ['formatting.js', readFileSync(new URL('formatting.js', import.meta.resolve('@sitereel/contract')))],
+  ['formatting.js', readPackageFile('@sitereel/contract/formatting')],
   ['sha256.js', readPackageFile('hash-wasm/dist/sha256.umd.min.js')],
   ...readdirSync(new URL('scripts/', ASSET_DIRECTORY)).map((name) => [name, readOwnFile(`scripts/${name}`)]),
   ...fontFaceCss.match(/files\/[\w-]+\.woff2/g).map((name) => [name, readPackageFile(`${FONT_PACKAGE}/${name}`)])

@@ -9,7 +9,7 @@ export function setUpTimeCodeLinks (video) {
     video.currentTime = Number(link.dataset.videoTimeS)
     video.scrollIntoView({ block: 'nearest' })
     video.focus({ preventScroll: true })
-    video.play()
+    video.play().catch(console.error)
   })
 }
 

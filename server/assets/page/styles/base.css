@@ -33,20 +33,21 @@ body {
   font: 1rem / 1.375 'Inter Variable', system-ui, sans-serif;
   letter-spacing: -0.011em;
   overflow-wrap: anywhere;
+  text-rendering: geometricPrecision;
   -webkit-font-smoothing: antialiased;
 }
 
 h2 { font-size: 1rem; font-weight: 600; }
 a { color: inherit; text-underline-offset: 2px; }
 img, video { display: block; }
-button, input, textarea { color: inherit; font: inherit; letter-spacing: inherit; }
+button, input, textarea { color: inherit; font: inherit; letter-spacing: inherit; text-rendering: inherit; }
 button { padding: 0; border: 0; background: none; cursor: pointer; }
 
 :focus-visible { outline: 2px solid var(--info); outline-offset: 2px; }
 [hidden] { display: none !important; }
 
-.secondary { color: var(--text-secondary); font-size: 0.875rem; line-height: 1.43; }
-.caption { color: var(--text-secondary); font-size: 0.8125rem; font-weight: 500; letter-spacing: -0.005em; }
+.secondary { color: var(--text-secondary); font-size: 0.875rem; letter-spacing: -0.006em; line-height: 1.43; }
+.caption { color: var(--text-secondary); font-size: 0.8125rem; letter-spacing: -0.003em; }
 
 .visually-hidden {
   position: absolute;

@@ -1,6 +1,6 @@
 .comments { gap: 16px; scroll-margin-top: 16px; }
 .comments h2 { display: flex; align-items: center; gap: 8px; font-size: 1.0625rem; }
-.comment-count { min-width: 1.5rem; padding: 3px 8px; border-radius: 1rem; background: var(--surface-muted); font-size: 0.8125rem; font-weight: 600; letter-spacing: 0; }
+.comment-count { padding-inline: 8px; background: var(--surface-muted); letter-spacing: 0; }
 
 .comment-list { display: grid; gap: 16px; margin-top: 16px; padding: 0; list-style: none; }
 .comment { display: flex; gap: 12px; }
@@ -8,9 +8,9 @@
 .comment-header { display: flex; flex-wrap: wrap; align-items: baseline; gap: 0 8px; }
 .comment-author { font-weight: 600; }
 
-/* `plaintext` gives each line its own direction; `overflow` clips stacked combining marks. */
-.comment-body { padding-block: 1px; overflow-y: clip; line-height: 1.45; unicode-bidi: plaintext; white-space: pre-wrap; }
-.comment-body:focus-within { overflow-y: visible; }
+/* `plaintext` gives each line its own direction. */
+.comment-body { margin-top: 2px; unicode-bidi: plaintext; white-space: pre-wrap; }
+.comment-body .time-code { margin-right: 3px; vertical-align: 1px; }
 
 .time-code {
   position: relative;
@@ -46,9 +46,9 @@ a.time-code:hover, a.time-code:active { background: var(--info); color: var(--su
 .comments-empty strong { font-size: 1.0625rem; font-weight: 600; }
 
 .comment-form { display: grid; gap: 12px; padding-top: 16px; border-top: 1px solid var(--border); text-align: start; }
-.field { display: grid; gap: 6px; }
+.field { display: grid; grid-template-columns: minmax(0, 1fr); gap: 6px; }
 .field label { font-size: 0.875rem; font-weight: 600; }
-.field-header { display: flex; justify-content: space-between; }
+.field-header { display: flex; align-items: baseline; justify-content: space-between; }
 .field-error { color: var(--danger); font-size: 0.875rem; }
 .field-error:empty, #comment-failure:empty { display: none; }
 .character-count { font-variant-numeric: tabular-nums; }
@@ -63,7 +63,7 @@ a.time-code:hover, a.time-code:active { background: var(--info); color: var(--su
   background: var(--surface);
 }
 
-textarea.input { min-height: 96px; resize: vertical; }
+textarea.input { min-height: 96px; max-height: 50vh; field-sizing: content; resize: none; }
 .input::placeholder { color: var(--text-secondary); opacity: 1; }
 .input:focus-visible { outline-offset: -1px; }
 .input[aria-invalid='true'] { outline: 2px solid var(--danger); outline-offset: -1px; }
@@ -74,7 +74,7 @@ textarea.input { min-height: 96px; resize: vertical; }
 .form-actions [aria-disabled='true'].button { color: transparent; cursor: progress; }
 .form-actions [aria-disabled='true'] .spinner { display: block; }
 
-.video-time-option { display: flex; flex: 99 1 auto; align-items: center; gap: 8px; min-height: 48px; font-size: 0.875rem; cursor: pointer; }
+.video-time-option { flex: 99 1 auto; gap: 8px; min-height: 48px; font-size: 0.875rem; cursor: pointer; }
 .video-time-option input { width: 20px; height: 20px; margin-inline: 2px; accent-color: var(--text); }
 
 @media screen and (min-width: 700px) {

@@ -80,7 +80,7 @@
 .copy-done, .is-copied .copy-idle { display: none; }
 .copy-done { color: var(--success); }
 
-.facts { margin-block: -10px; font-size: 0.875rem; }
+.facts { margin-block: -10px -8px; font-size: 0.875rem; }
 .facts > div { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 8px; padding-block: 10px; }
 .facts > div + div { border-top: 1px solid var(--border); }
 .facts dt { color: var(--text-secondary); }

@@ -9,6 +9,7 @@
 .coordinates { font-weight: 600; }
 .location-missing { --disc-size: 4rem; gap: 14px; margin-block: auto; }
 .map-credits { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 8px; font-size: 0.75rem; line-height: 2; }
+.map-credits a { text-decoration-color: var(--border-strong); }
 
 .hash { position: relative; padding: 10px 12px; border-radius: 14px; background: var(--background); }
 .hash .copy-button { position: absolute; top: -4px; right: -4px; background: none; color: var(--text-secondary); }
@@ -18,7 +19,7 @@
   display: block;
   margin-top: 4px;
   font: inherit;
-  font-size: min(0.8125rem, 3.3vw);
+  font-size: min(0.8125rem, 3.4vw);
   font-variant-numeric: tabular-nums;
   font-weight: 500;
   line-height: 1.7;
@@ -27,7 +28,7 @@
 /* Inline blocks, since a selection of grid items is copied with line breaks. */
 .hash code span { display: inline-block; min-width: 25%; }
 
-.integrity .facts { margin-top: -8px; }
+.integrity .facts { margin-top: -6px; }
 .integrity-actions { display: grid; gap: 8px; }
 .file-check { display: grid; }
 .file-check .notice { margin-top: 8px; }

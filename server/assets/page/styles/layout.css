@@ -66,8 +66,8 @@ main { flex: 1; }
 .status > .card { gap: 8px; width: 100%; max-width: 420px; padding: 36px 24px; text-align: center; }
 .status .disc { --disc-size: 96px; position: relative; margin: 0 auto 12px; }
 .status .disc .spinner { position: absolute; inset: 0; color: var(--info); animation-duration: 1.4s; }
-.status h1 { font-size: 1.375rem; letter-spacing: -0.025em; line-height: 1.27; }
-.status-message { color: var(--text-secondary); }
+.status h1 { font-size: 1.375rem; letter-spacing: -0.025em; line-height: 1.27; text-wrap: balance; }
+.status-message { color: var(--text-secondary); text-wrap: pretty; }
 .status > .card > .button, .status .comment-form { margin-top: 16px; }
 
 @media (min-width: 700px), print {

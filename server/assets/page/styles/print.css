@@ -9,15 +9,16 @@
   .logo { max-height: 44px; }
   .share-link { max-width: 60%; text-align: end; }
   .share-link strong { display: block; color: var(--text); font-size: 1rem; font-weight: 600; }
+  .share-link code { font-size: 0.72rem; }
   .qr-code { flex: none; width: 22mm; height: 22mm; }
 
   .report {
     grid-template:
-      'heading heading' auto
-      'player location' auto
-      'sender integrity' auto
-      'times integrity' auto
-      'comments comments' auto / minmax(0, 1fr) 300px;
+      'heading heading heading' auto
+      'player player location' auto
+      'sender integrity integrity' auto
+      'times integrity integrity' auto
+      'comments comments comments' auto / minmax(0, 1fr) 100px 236px;
     gap: 10px;
     padding-top: 14px;
   }
@@ -35,11 +36,11 @@
   .facts > div { padding-block: 5px; }
 
   .player { position: relative; min-height: 225px; }
-  .player img { position: absolute; height: 100%; max-height: none; }
+  .player img { position: absolute; height: 100%; max-height: none; background: var(--surface-muted); }
 
   .comments { display: block; padding: 6px 0 0; border: 0; }
   .comments h2 { break-after: avoid; }
-  .comment-list { display: block; margin-top: 0; }
+  .comment-list { display: block; margin-block: 0 10px; }
   .comment { margin-top: 8px; }
   .comments-empty { justify-items: start; padding-block: 8px 0; }
   .report + .site-footer { margin-top: 14px; padding-block: 10px 0; }

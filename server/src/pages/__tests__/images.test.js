@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import sharp from 'sharp'
 import { signIn } from '../../../test-support/accounts.js'
+import { generateLogo } from '../../../test-support/media.js'
 import { createCompletedReport, createPublishedReport } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 
@@ -10,8 +11,7 @@ after(() => server.close())
 
 async function signInWithLogo () {
   const account = await signIn(server, { companyName: 'Alder Roofing' })
-  const logo = await sharp({ create: { width: 64, height: 32, channels: 3, background: 'green' } }).png().toBuffer()
-  await account.client.put('/me/logo', logo, { headers: { 'content-type': 'image/png' } })
+  await account.client.put('/me/logo', await generateLogo(), { headers: { 'content-type': 'image/png' } })
   return account
 }
 

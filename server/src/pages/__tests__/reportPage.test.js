@@ -2,7 +2,8 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { signIn } from '../../../test-support/accounts.js'
 import { generateVideo } from '../../../test-support/media.js'
-import { buildReportBody, createPublishedReport, getDigest } from '../../../test-support/reports.js'
+import { createReportWithClockOffset } from '../../../test-support/pages.js'
+import { createPublishedReport } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 
 const server = await startTestServer()
@@ -16,11 +17,7 @@ async function getPublishedPage (options) {
 
 async function getPageWithClockOffset (clockOffsetS) {
   const { client } = await signIn(server)
-  const video = await generateVideo()
-  const headers = { 'x-device-time': new Date(Date.now() + clockOffsetS * 1000).toISOString() }
-  const { body: report } = await client.post('/reports', buildReportBody(getDigest(video)), { headers })
-  await client.put(`/reports/${report.id}/file`, video)
-  await server.drainJobs()
+  const report = await createReportWithClockOffset(server, clockOffsetS, { client, video: await generateVideo() })
   return (await server.client.get(report.shareUrl)).body
 }
 
