@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import { addDays } from 'date-fns'
 import { createRecipient, getSignInCode, signIn } from '../../server/test-support/accounts.js'
 
 export const MAYA = {
@@ -33,4 +34,8 @@ export async function openApp (page, server, account) {
   await page.goto('/')
   await signInByCode(page, server, account.user.email)
   await expect(page.getByRole('tab', { name: 'Capture' })).toBeVisible()
+}
+
+export async function setTrialDaysLeft (server, dayCount) {
+  await server.database.updateTable('entitlements').set({ trialEndsAt: addDays(new Date(), dayCount) }).execute()
 }

@@ -3,7 +3,7 @@ import { getButton, getField } from './app.js'
 
 const LABEL_BY_MODE = { live: 'Live', hq: 'High Quality' }
 
-async function getRecordedDurationS (page) {
+export async function getRecordedDurationS (page) {
   const [minutes, seconds] = (await page.getByRole('timer').innerText()).match(/\d+/g).map(Number)
   return minutes * 60 + seconds
 }

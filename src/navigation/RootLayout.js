@@ -4,6 +4,7 @@ import { createStore, Provider as StoreProvider } from 'jotai'
 import { useEffect, useState } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ToastHost } from '../components/ui/index.js'
 import { useAdapters } from '../contexts/AdaptersContext.js'
 import { AuthContext } from '../contexts/AuthContext.js'
@@ -11,6 +12,21 @@ import { startApp } from '../session/startApp.js'
 import { ThemeProvider } from '../theme/index.js'
 import { logError } from '../utils/logError.js'
 import { RootStack } from './RootStack.js'
+
+function RootView () {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <RootStack />
+            <ToastHost />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
 
 export function RootLayout () {
   const adapters = useAdapters()
@@ -32,14 +48,7 @@ export function RootLayout () {
     <StoreProvider store={store}>
       <QueryClientProvider client={app.queryClient}>
         <AuthContext value={app.auth}>
-          <GestureHandlerRootView>
-            <KeyboardProvider>
-              <ThemeProvider>
-                <RootStack />
-                <ToastHost />
-              </ThemeProvider>
-            </KeyboardProvider>
-          </GestureHandlerRootView>
+          <RootView />
         </AuthContext>
       </QueryClientProvider>
     </StoreProvider>

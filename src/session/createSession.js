@@ -5,17 +5,12 @@ import {
 } from '../state.js'
 import { createUploadEngine } from '../upload/index.js'
 import { logError } from '../utils/logError.js'
+import { cachePublishedReport } from '../utils/reportCache.js'
 import { showErrorToast } from '../utils/toast.js'
 import { isForeground } from './deviceState.js'
 import { persistQueries } from './queryClient.js'
 
 export const USER_CACHE_KEY = 'user'
-
-function handleEngineError (error) {
-  // A report that was cancelled offline had already been published.
-  if (error.code === 'report_immutable') showErrorToast(error)
-  else logError(error)
-}
 
 /** Connects one user's API client, cache and upload engine to the atoms that screens read. */
 export function createSession ({ adapters, database, store, queryClient }, { userId, token, onUnauthorized }) {
@@ -44,15 +39,19 @@ export function createSession ({ adapters, database, store, queryClient }, { use
     onQueueChange: (items) => setAtom(queueItemsAtom, items),
     onRecipientsChange: (recipients) => setAtom(recipientsAtom, recipients),
     onProgress: (reportId, progress) => setAtom(uploadProgressAtom, (all) => ({ ...all, [reportId]: progress })),
-    onPublished: cachePublishedReport,
-    onError: handleEngineError
+    onPublished: handlePublished,
+    onAlreadySent: handleAlreadySent,
+    onError: logError
   })
 
-  function cachePublishedReport (report) {
-    if (isStopped) return
-    queryClient.setQueryData(['report', report.id], report)
-    queryClient.invalidateQueries({ queryKey: ['report', report.id] })
-    queryClient.invalidateQueries({ queryKey: ['reports'] })
+  function handlePublished (report) {
+    if (!isStopped) cachePublishedReport(queryClient, report)
+  }
+
+  // A report that was cancelled offline had already been published.
+  function handleAlreadySent () {
+    showErrorToast({ code: 'report_immutable' })
+    queryClient.invalidateQueries()
   }
 
   async function saveUser (user) {

@@ -58,7 +58,7 @@ export function RecipientFormScreen () {
       <Button label='Choose from contacts' icon='person-circle-outline' variant='secondary' onPress={pickContact} />
       <FormTextField control={control} name='name' label='Name' autoCapitalize='words' autoComplete='off' />
       <FormEmailField control={control} name='email' label='Email' autoComplete='off' />
-      <FormPhoneField control={control} name='phone' label='Mobile number' autoComplete='off' />
+      <FormPhoneField control={control} name='phone' label='Mobile number' autoComplete='off' rules={{ deps: 'email' }} />
       <DefaultRecipientField control={control} />
       {savedRecipient && (
         <View style={styles.deletion}>
