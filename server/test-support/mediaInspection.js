@@ -4,7 +4,7 @@ import { Readable } from 'node:stream'
 import sharp from 'sharp'
 import { BOTTOM_COLOR, execFileAsync, TOP_COLOR, withTemporaryPath } from './media.js'
 
-// Allows for lossy coding and tone mapping. HDR that is shown without tone mapping is off by more than 30.
+// Allows for lossy coding and tone mapping. HDR that is shown without tone mapping is off by about 30.
 const COLOR_TOLERANCE = 12
 
 export function createBufferSource (bytes) {

@@ -13,7 +13,7 @@ const TILE_LAYERS = [
     name: 'roads',
     type: 'LineString',
     properties: { kind: 'minor_road', name: 'Mill Lane' },
-    points: [[0, EXTENT / 2], [EXTENT, EXTENT / 2]]
+    points: [[0, EXTENT / 2], [EXTENT / 2, EXTENT / 2], [EXTENT, EXTENT / 3]]
   }
 ]
 

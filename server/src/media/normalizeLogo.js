@@ -20,10 +20,10 @@ export async function normalizeLogo (bytes) {
   if (width * height > MAX_LOGO_PIXELS) {
     throw new ApiError('payload_too_large', `the logo has ${width}x${height} pixels, maximum is ${MAX_LOGO_PIXELS}`)
   }
-  const { data, info } = await image
+  const pngBytes = await image
     .resize({ ...MAX_OUTPUT_SIZE, fit: 'inside', withoutEnlargement: true })
     .png()
-    .toBuffer({ resolveWithObject: true })
+    .toBuffer()
     .catch(throwUnsupportedImage)
-  return { bytes: data, contentType: 'image/png', width: info.width, height: info.height }
+  return { bytes: pngBytes, contentType: 'image/png' }
 }

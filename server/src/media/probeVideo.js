@@ -1,10 +1,10 @@
 import { ApiError } from '@sitereel/contract'
-import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny'
+import { CustomSource, Input, MP4, QTFF } from 'mediabunny'
 
 // The Baseline, Main and High profiles of H.264 are 8-bit 4:2:0.
 const BROWSER_VIDEO_CODEC_PATTERN = /^avc1\.(42|4d|64)/i
 const BROWSER_AUDIO_CODECS = ['aac', 'opus']
-const METADATA_ONLY = { metadataOnly: true }
+const DURATION_TOLERANCE_S = 2
 
 async function isPlayableInBrowsers (input, videoTrack, audioTrack) {
   // Browsers disagree on which of several video tracks to play.
@@ -14,25 +14,19 @@ async function isPlayableInBrowsers (input, videoTrack, audioTrack) {
   return BROWSER_VIDEO_CODEC_PATTERN.test(await videoTrack.getCodecParameterString())
 }
 
-/** The index of a truncated file lists frames that the file lacks, and only the stored frames count. */
-async function measureStoredFrames (videoTrack) {
-  const packetSink = new EncodedPacketSink(videoTrack)
-  if (!await packetSink.getFirstPacket(METADATA_ONLY)) throw new Error('its video track has no frame')
-  const lastPacket = await packetSink.getPacket(Infinity, METADATA_ONLY)
-  if (lastPacket) return { durationS: lastPacket.timestamp + lastPacket.duration, isTruncated: false }
-
-  let durationS = 0
-  for await (const packet of packetSink.packets(undefined, undefined, METADATA_ONLY)) {
-    durationS = Math.max(durationS, packet.timestamp + packet.duration)
-  }
-  return { durationS, isTruncated: true }
+/** The index of a truncated file lists frames that the file lacks, so players would show a wrong duration. */
+async function isTruncated (videoTrack, storedDurationS) {
+  const indexedDurationS = await videoTrack.getDurationFromMetadata() ?? 0
+  return indexedDurationS > storedDurationS + DURATION_TOLERANCE_S
 }
 
 async function describeInput (input) {
   const videoTrack = await input.getPrimaryVideoTrack()
   if (!videoTrack) throw new Error('it has no video track')
-  const { durationS, isTruncated } = await measureStoredFrames(videoTrack)
+  const durationS = await videoTrack.computeDurationOrNull()
+  if (durationS === null) throw new Error('its video track has no frame')
   const audioTrack = await input.getPrimaryAudioTrack()
+  const isPlayable = await isPlayableInBrowsers(input, videoTrack, audioTrack)
   return {
     container: await input.getFormat() === QTFF ? 'mov' : 'mp4',
     durationS,
@@ -41,7 +35,7 @@ async function describeInput (input) {
     isHdr: await videoTrack.hasHighDynamicRange(),
     videoTrackId: videoTrack.id,
     audioTrackId: audioTrack?.id ?? null,
-    needsRendition: isTruncated || !await isPlayableInBrowsers(input, videoTrack, audioTrack)
+    needsRendition: !isPlayable || await isTruncated(videoTrack, durationS)
   }
 }
 
@@ -63,7 +57,13 @@ export async function probeVideo (source) {
 
   const input = new Input({
     formats: [MP4, QTFF],
-    source: new CustomSource({ getSize: () => source.sizeBytes, read: readRange })
+    source: new CustomSource({
+      getSize: () => source.sizeBytes,
+      read: readRange,
+      // Each read decrypts a whole segment, so neighbouring box headers are read together.
+      prefetchProfile: 'fileSystem',
+      handleUnhandledError: (error) => { readError = error }
+    })
   })
   try {
     return await describeInput(input)

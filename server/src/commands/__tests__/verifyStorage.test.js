@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { afterEach, beforeEach, test } from 'node:test'
 import { sql } from 'kysely'
-import { signIn } from '../../../test-support/accounts.js'
+import { signIn, uploadLogo } from '../../../test-support/accounts.js'
 import { runCommand } from '../../../test-support/cli.js'
-import { generateLogo } from '../../../test-support/media.js'
+import { corruptSegment } from '../../../test-support/faults.js'
 import { createPublishedReport, generateThreeSegmentVideo, listObjectKeys } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 import { listReportObjects } from '../../reports/reportFiles.js'
@@ -15,14 +15,6 @@ afterEach(() => server.close())
 async function getObjectKey (report, kind) {
   const [{ objectKey }] = await listReportObjects(server.database, report.id, kind)
   return objectKey
-}
-
-async function corruptObject (objectKey) {
-  const { objectStore } = server.dependencies
-  const bytes = await objectStore.getObject(objectKey)
-  bytes[50] ^= 1
-  await objectStore.deleteObject(objectKey)
-  await objectStore.putObject(objectKey, bytes)
 }
 
 test('verify-storage exits 0 when every object is intact', async () => {
@@ -37,7 +29,7 @@ test('verify-storage exits 1 and names only the report of a corrupted object', a
   await createPublishedReport(server)
   const { report } = await createPublishedReport(server)
   const objectKey = await getObjectKey(report, 'original')
-  await corruptObject(objectKey)
+  await corruptSegment(server.dependencies, report.id, 0)
 
   const result = await runCommand(server, ['verify-storage'])
 
@@ -68,13 +60,13 @@ test('verify-storage detects a segment whose row was removed', async () => {
   assert.equal(stdout, `report ${report.id}: original does not have SHA-256 ${report.sha256}\n`)
 })
 
-test('verify-storage names the user of a corrupted logo', async () => {
+test('verify-storage names the user of a missing logo', async () => {
   const { client, user } = await signIn(server)
-  await client.put('/me/logo', await generateLogo(), { headers: { 'content-type': 'image/png' } })
+  await uploadLogo(client)
   const [objectKey] = await listObjectKeys(server.dependencies.objectStore)
-  await corruptObject(objectKey)
+  await server.dependencies.objectStore.deleteObject(objectKey)
 
   const { stdout } = await runCommand(server, ['verify-storage'])
 
-  assert.match(stdout, new RegExp(`^logo \\S+ of user ${user.id}: object ${objectKey} is altered`))
+  assert.match(stdout, new RegExp(`^logo \\S+ of user ${user.id}: object ${objectKey} is missing`))
 })

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict'
 import { after, afterEach, test } from 'node:test'
 import { millisecondsInDay } from 'date-fns/constants'
 import { sql } from 'kysely'
-import { signIn } from '../../../test-support/accounts.js'
-import { generateLogo } from '../../../test-support/media.js'
+import { signIn, uploadLogo } from '../../../test-support/accounts.js'
 import { createCompletedReport, createPublishedReport, getReport } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 import { publishReport } from '../publishReport.js'
@@ -21,7 +20,7 @@ async function listFileKinds (reportId) {
 
 async function createCompletedReportWithLogo () {
   const { client } = await signIn(server)
-  await client.put('/me/logo', await generateLogo(), { headers: { 'content-type': 'image/png' } })
+  await uploadLogo(client)
   return createCompletedReport(server, { client })
 }
 

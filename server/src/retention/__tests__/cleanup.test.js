@@ -2,8 +2,8 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { afterEach, beforeEach, test } from 'node:test'
 import { millisecondsInDay } from 'date-fns/constants'
-import { createUniqueEmail, requestSignInCode, signIn } from '../../../test-support/accounts.js'
-import { generateLogo, generateVideo } from '../../../test-support/media.js'
+import { createUniqueEmail, requestSignInCode, signIn, uploadLogo } from '../../../test-support/accounts.js'
+import { generateVideo } from '../../../test-support/media.js'
 import {
   createPublishedReport, createReport, createUploadedReport, listObjectKeys, uploadSegments
 } from '../../../test-support/reports.js'
@@ -27,7 +27,7 @@ async function countObjects () {
 
 async function publishReportAndRemoveLogo () {
   const { client } = await signIn(server)
-  await client.put('/me/logo', await generateLogo(), { headers: { 'content-type': 'image/png' } })
+  await uploadLogo(client)
   const { report } = await createPublishedReport(server, { client })
   await client.delete('/me/logo')
   return report
