@@ -40,6 +40,8 @@ const TITLE_AND_MESSAGE_BY_CODE = {
   integrity_mismatch: ['The video didn’t arrive intact', 'The video was damaged on its way. It is safe on this phone, so try again.'],
   unsupported_video: ['The server can’t read this video', 'It is still on this phone, so you can save a copy.'],
   recording_not_started: ['The recording didn’t start', 'Close other apps that use the camera, then try again.'],
+  recording_empty: ['Nothing was recorded', 'The recording stopped before any video was saved. Record it again.'],
+  recipient_missing: ['Add a recipient first', 'A report needs at least one person to send it to.'],
   storage_full: ['This phone is almost full', 'Free up some space to record more.'],
   file_missing: ['The video is missing', 'It is no longer on this phone, so this report can’t be sent.'],
   report_immutable: ['This report was already sent', 'A sent report can’t be changed.'],

@@ -54,7 +54,7 @@ function CountryList ({ selectedCode, onSelect }) {
         )}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
-          <NoSearchResults query={query} message='Try the country’s name, or a code like +44.' onClear={() => setQuery('')} />
+          <NoSearchResults query={query} message='Try a name, or a code like +44.' onClear={() => setQuery('')} />
         }
         initialNumToRender={14}
         stickySectionHeadersEnabled={false}

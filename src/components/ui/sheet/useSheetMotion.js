@@ -28,6 +28,7 @@ export function useSheetMotion ({ isOpen, onClose }) {
   }, [isOpen, isMotionReduced, openProgress])
 
   const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
     hitSlop: DRAG_AREA,
     activeOffsetY: DRAG_START_DISTANCE,
     onUpdate: ({ translationY }) => {
