@@ -85,3 +85,10 @@ export function readConfig (env) {
     appRedirectUrl: APP_REDIRECT_URL
   }
 }
+
+/** Returns a rejection handler that names the environment variable at fault. */
+export function rethrowWithVariable (variableName) {
+  return (cause) => {
+    throw new Error(`cannot use ${variableName}: ${cause.message || cause.code}`, { cause })
+  }
+}

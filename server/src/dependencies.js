@@ -1,5 +1,6 @@
 import { createSmsSender } from './alerts/smsSender.js'
 import { systemClock } from './clock.js'
+import { rethrowWithVariable } from './config.js'
 import { runWithLock } from './database/advisoryLocks.js'
 import { createDatabase, createPool } from './database/connection.js'
 import { migrateDatabase } from './database/migrateDatabase.js'
@@ -9,13 +10,6 @@ import { createMailer } from './mail/mailer.js'
 import { createMapRenderer } from './map/mapRenderer.js'
 import { openKeyring } from './storage/keyring.js'
 import { createObjectStore } from './storage/objectStore.js'
-
-/** Returns a rejection handler that names the environment variable at fault. */
-function rethrowWithVariable (variableName) {
-  return (cause) => {
-    throw new Error(`cannot use ${variableName}: ${cause.message || cause.code}`, { cause })
-  }
-}
 
 function runMigrations ({ database, pool, lockPool, logger }) {
   // Servers that start together on a new database would race to create the migration tables.
@@ -51,6 +45,7 @@ export async function createDependencies (config, overrides = {}) {
   }
 }
 
-export async function closeDependencies ({ database, lockPool }) {
+export async function closeDependencies ({ database, lockPool, mailer }) {
+  mailer.close()
   await Promise.all([database.destroy(), lockPool.end()])
 }

@@ -2,9 +2,16 @@ import { once } from 'node:events'
 import { readConfig } from './config.js'
 import { startServer } from './server.js'
 
+// The worker gives up after minutes without a database. A server without one would accept reports and never
+// publish them, so it exits for its supervisor to restart it.
+function throwWorkerStopped () {
+  throw new Error('the job worker stopped unexpectedly')
+}
+
 try {
+  const stopRequested = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
   const server = await startServer(readConfig(process.env))
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
+  await Promise.race([stopRequested, server.workerStopped.then(throwWorkerStopped)])
   server.dependencies.logger.info('draining requests and jobs')
   await server.close()
 } catch (error) {

@@ -1,4 +1,5 @@
 import { buildApp } from './app.js'
+import { rethrowWithVariable } from './config.js'
 import { closeDependencies, createDependencies } from './dependencies.js'
 import { featureJobs } from './featureJobs.js'
 import { drainRequests } from './http/drainRequests.js'
@@ -10,14 +11,14 @@ import { startWorker } from './jobs/worker.js'
  */
 export async function startServer (config, { overrides, plugins } = {}) {
   const dependencies = await createDependencies(config, overrides)
-  const app = buildApp(dependencies, plugins)
-  await app.listen({ host: config.host, port: config.port })
   const worker = await startWorker(dependencies, featureJobs)
+  const app = buildApp(dependencies, plugins)
+  await app.listen({ host: config.host, port: config.port }).catch(rethrowWithVariable('HOST and PORT'))
 
   async function close () {
     await Promise.all([drainRequests(app), worker.stop()])
     await closeDependencies(dependencies)
   }
 
-  return { app, dependencies, close }
+  return { app, dependencies, close, workerStopped: worker.promise }
 }

@@ -12,9 +12,8 @@ const START_TIMEOUT_MS = 120_000
  * Rejects with its output if it exits instead of listening. `stop` resolves to the exit code.
  */
 export async function startServerProcess (environment, variableOverrides) {
-  const child = spawn(process.execPath, [MAIN_PATH], {
-    env: { PATH: process.env.PATH, ...environment.variables, ...variableOverrides }
-  })
+  const variables = { PATH: process.env.PATH, ...environment.variables, ...variableOverrides }
+  const child = spawn(process.execPath, [MAIN_PATH], { env: variables })
   const closed = once(child, 'close')
   let output = ''
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => { output += chunk })
@@ -29,6 +28,7 @@ export async function startServerProcess (environment, variableOverrides) {
 
   return {
     url,
+    variables,
     pid: child.pid,
     smtp: environment.smtp,
     client: createHttpClient(url),

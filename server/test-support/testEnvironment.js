@@ -14,14 +14,18 @@ function getDatabaseUrl (databaseName) {
   return Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: `/${databaseName}` }).href
 }
 
-export async function runAdminQuery (text, values) {
-  const client = new pg.Client(getDatabaseUrl('postgres'))
+export async function runQuery (databaseUrl, text, values) {
+  const client = new pg.Client(databaseUrl)
   await client.connect()
   try {
     return await client.query(text, values)
   } finally {
     await client.end()
   }
+}
+
+export function runAdminQuery (text, values) {
+  return runQuery(getDatabaseUrl('postgres'), text, values)
 }
 
 export async function findFreePort () {

@@ -9,7 +9,13 @@ const PINO_LEVEL_BY_WORKER_LEVEL = { error: 'error', warning: 'warn', info: 'inf
 
 export function getWorkerOptions ({ pool, logger }) {
   const writeLog = (level, message) => logger[PINO_LEVEL_BY_WORKER_LEVEL[level]](message)
-  return { pgPool: pool, logger: new Logger(() => writeLog), noHandleSignals: true }
+  return {
+    pgPool: pool,
+    logger: new Logger(() => writeLog),
+    noHandleSignals: true,
+    // Only batched job results are retried after a dropped connection. An unbatched one is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } }
+  }
 }
 
 /** requeueStalledJobs also enqueues jobs that are still running; the lock makes that duplicate a no-op. */
@@ -21,6 +27,15 @@ export function createTaskList (dependencies, jobs) {
 
 export function migrateJobQueue (dependencies) {
   return runMigrations(getWorkerOptions(dependencies))
+}
+
+// graphile-worker caches the error of its first poll, and would then never take a job.
+function waitForFirstPoll ({ events }) {
+  return new Promise((resolve, reject) => {
+    events.once('job:start', resolve)
+    events.once('worker:getJob:empty', resolve)
+    events.once('worker:getJob:error', ({ error }) => reject(error))
+  })
 }
 
 /**
@@ -37,10 +52,12 @@ export async function startWorker (dependencies, featureJobs) {
   const cronItems = jobs.filter(({ cron }) => cron).map(({ name, cron }) => ({ task: name, match: cron }))
 
   await requeueJob.run()
-  return run({
+  const runner = await run({
     ...getWorkerOptions(dependencies),
     concurrency: JOB_CONCURRENCY,
     taskList: createTaskList(dependencies, jobs),
     parsedCronItems: parseCronItems(cronItems)
   })
+  await waitForFirstPoll(runner)
+  return runner
 }

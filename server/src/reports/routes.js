@@ -62,7 +62,7 @@ export function registerReportRoutes (app, dependencies) {
 
   app.delete('/reports/:id', {
     onRequest: loadUploadingReport,
-    schema: { summary: 'Delete an upload before completion', params: idParamsSchema, response: { 204: z.null() } }
+    schema: { summary: 'Delete an incomplete upload', params: idParamsSchema, response: { 204: z.undefined() } }
   }, async ({ report }, reply) => {
     await deleteUpload(dependencies, report)
     return reply.code(204).send()

@@ -1,4 +1,5 @@
-import { differenceInSeconds, isEqual } from 'date-fns'
+import { differenceInSeconds } from 'date-fns/differenceInSeconds'
+import { isEqual } from 'date-fns/isEqual'
 import { getSenderSnapshot } from '../accounts/senderSnapshot.js'
 import { assertEntitledToRecord } from '../billing/entitlements.js'
 import { assertSameVideo, toDigestColumns } from './reportDigest.js'

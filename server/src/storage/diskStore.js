@@ -1,4 +1,4 @@
-import { mkdir, open, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises'
+import { mkdir, open, readdir, readFile, stat, unlink, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 
 const SHARD_NAME_LENGTH = 2
@@ -7,6 +7,8 @@ function ignoreMissingFile (error) {
   if (error.code !== 'ENOENT') throw error
   return null
 }
+
+const deleteFile = (filePath) => unlink(filePath).catch(ignoreMissingFile)
 
 async function syncDirectory (directory) {
   const handle = await open(directory)
@@ -22,7 +24,7 @@ async function writeNewFile (filePath, bytes) {
     await writeFile(filePath, bytes, { flag: 'wx', mode: 0o600, flush: true })
   } catch (error) {
     // A partial file would keep a full disk full.
-    if (error.code !== 'EEXIST') await rm(filePath, { force: true })
+    if (error.code !== 'EEXIST') await deleteFile(filePath)
     throw error
   }
   // A new file survives a power failure only once its directory entry is flushed too.
@@ -44,7 +46,7 @@ export async function createDiskStore (rootDirectory) {
 
     getObject: (objectKey) => readFile(getObjectPath(objectKey)).catch(ignoreMissingFile),
 
-    deleteObject: (objectKey) => rm(getObjectPath(objectKey), { force: true }),
+    deleteObject: (objectKey) => deleteFile(getObjectPath(objectKey)),
 
     async * listObjects () {
       const shardNames = (await readdir(rootDirectory)).filter((name) => name.length === SHARD_NAME_LENGTH)

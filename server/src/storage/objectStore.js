@@ -1,7 +1,13 @@
 import { fileURLToPath } from 'node:url'
 import { ApiError } from '@sitereel/contract'
 import { createDiskStore } from './diskStore.js'
-import { createS3Store } from './s3Store.js'
+
+async function createStoreForUrl (url) {
+  if (url.protocol === 'file:') return createDiskStore(fileURLToPath(url))
+  // Imported on demand, so that a server on disk spends no startup time or memory on the AWS SDK.
+  const { createS3Store } = await import('./s3Store.js')
+  return createS3Store(url.hostname)
+}
 
 function throwStoreUnavailable (cause) {
   throw new ApiError('service_unavailable', 'the object store is unavailable', { cause })
@@ -12,8 +18,7 @@ function throwStoreUnavailable (cause) {
  * getObject resolves to null for an absent key, and listObjects yields `{ objectKey, modifiedAt }`.
  */
 export async function createObjectStore (storageUrl) {
-  const url = new URL(storageUrl)
-  const store = url.protocol === 's3:' ? createS3Store(url.hostname) : await createDiskStore(fileURLToPath(url))
+  const store = await createStoreForUrl(new URL(storageUrl))
   return {
     putObject: (objectKey, bytes) => store.putObject(objectKey, bytes).catch(throwStoreUnavailable),
     getObject: (objectKey) => store.getObject(objectKey).catch(throwStoreUnavailable),
