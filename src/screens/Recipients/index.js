@@ -18,7 +18,7 @@ export function RecipientsScreen () {
   const pickContact = useContactPicker(openNewRecipientForm)
 
   const title = <ScreenTitle title='Recipients' />
-  const retryBanner = <RetryBanner message='Changes are saved on this phone.' />
+  const retryBanner = <RetryBanner message='Changes will sync later.' />
   const addButton = <Button label='Add recipient' icon='person-add' onPress={() => openNewRecipientForm({})} />
 
   if (recipients.length === 0) {

@@ -18,7 +18,7 @@ function expectServerRecipient ({ server, account }, fields) {
 test('acceptance check 2: a new default recipient is preselected on Capture', async () => {
   await openForm()
   await fillField('Email', 'helen@example.com')
-  await fireEvent(screen.getByRole('switch', { name: 'Default recipient' }), 'valueChange', true)
+  await fireEvent.press(screen.getByRole('switch', { name: 'Default recipient' }))
 
   await pressButton('Save recipient')
   await openTab('Capture')
