@@ -4,19 +4,20 @@ import { useSession } from '../hooks/useSession.js'
 import { useUser } from '../hooks/useUser.js'
 import { useStackOptions } from './useStackOptions.js'
 
+/** Exactly one guard is true, and the redirects form a cycle, so every other route leads to that one. */
 export function RootStack () {
   const isSignedIn = useSession() !== null
   const user = useUser()
 
   return (
     <Stack screenOptions={useStackOptions()}>
-      <Stack.Protected guard={isSignedIn && isProfileComplete(user)}>
+      <Stack.Protected guard={isSignedIn && isProfileComplete(user)} redirectTo='onboarding'>
         <Stack.Screen name='(main)' />
       </Stack.Protected>
-      <Stack.Protected guard={isSignedIn && !isProfileComplete(user)}>
+      <Stack.Protected guard={isSignedIn && !isProfileComplete(user)} redirectTo='(auth)'>
         <Stack.Screen name='onboarding' />
       </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
+      <Stack.Protected guard={!isSignedIn} redirectTo='(main)'>
         <Stack.Screen name='(auth)' />
       </Stack.Protected>
     </Stack>

@@ -2,6 +2,7 @@ import { createApi } from '../api/index.js'
 import { createCacheStore, deleteUserRows } from '../database/index.js'
 import { isRecordingAtom, sessionAtom } from '../state.js'
 import { logError } from '../utils/logError.js'
+import { showErrorToast } from '../utils/toast.js'
 import { createSession, USER_CACHE_KEY } from './createSession.js'
 
 function waitForRecordingEnd (store) {
@@ -22,7 +23,7 @@ export function createAuth (dependencies) {
   async function startSession (credentials, user) {
     const session = createSession(dependencies, {
       ...credentials,
-      onUnauthorized: () => waitForRecordingEnd(store).then(() => endSession(session)).catch(logError)
+      onUnauthorized: () => handleUnauthorized(session).catch(logError)
     })
     await session.start(user)
     store.set(sessionAtom, session)
@@ -31,9 +32,15 @@ export function createAuth (dependencies) {
 
   // The user's rows and videos stay, so that unsent reports send at their next sign-in.
   async function endSession (session) {
-    if (getSession() !== session) return
     store.set(sessionAtom, null)
     await Promise.all([session.stop(), tokenStore.deleteCredentials()])
+  }
+
+  async function handleUnauthorized (session) {
+    await waitForRecordingEnd(store)
+    if (getSession() !== session) return
+    await endSession(session)
+    showErrorToast({ code: 'unauthorized' })
   }
 
   async function restoreSession () {
