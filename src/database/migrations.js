@@ -24,7 +24,7 @@ const MIGRATIONS = [
     lastAttemptAt TEXT,
     nextTryAt TEXT,
     shareUrl TEXT,
-    leaseOwnerId TEXT,
+    leaseId TEXT,
     leaseRenewedAtMs INTEGER
   );
   CREATE TABLE IF NOT EXISTS pendingDeletions (

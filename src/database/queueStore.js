@@ -62,13 +62,14 @@ export function createQueueStore (database, userId) {
       return result.changes > 0
     },
 
-    /** Requeues the uploads of every owner but `leaseOwnerId` whose lease is at least `leaseDurationMs` old. */
-    async releaseExpiredLeases (leaseOwnerId, leaseDurationMs) {
+    /** Requeues each upload whose lease is at least `leaseDurationMs` old and not in `heldLeaseIds`. */
+    async releaseExpiredLeases (leaseDurationMs, heldLeaseIds) {
       // abs() also expires a lease from before the clock was set back.
       await database.runAsync(
         `UPDATE queueItems SET state = 'queued'
-         WHERE userId = ? AND state = 'uploading' AND leaseOwnerId != ? AND abs(? - leaseRenewedAtMs) >= ?`,
-        [userId, leaseOwnerId, Date.now(), leaseDurationMs]
+         WHERE userId = ? AND state = 'uploading' AND abs(? - leaseRenewedAtMs) >= ?
+           AND leaseId NOT IN (SELECT value FROM json_each(?))`,
+        [userId, Date.now(), leaseDurationMs, JSON.stringify(heldLeaseIds)]
       )
     },
 

@@ -10,8 +10,6 @@ import { startRecording } from './recording.js'
 import { createScheduler } from './scheduler.js'
 import { createServerDeletions } from './serverDeletions.js'
 
-export { MAX_ATTEMPTS } from './outcomes.js'
-
 /** Records, queues and sends the reports of one user. docs/uploads.md describes the options and the methods. */
 export function createUploadEngine (options) {
   const controller = new AbortController()

@@ -6,13 +6,14 @@ const LEASE_DURATION_MS = 10_000
  * A lease expires, because the system can suspend or kill its owner without notice.
  */
 export function createLeases ({ queueStore, trackTask }) {
-  const leaseOwnerId = Math.random().toString(36).slice(2)
+  const heldLeaseIds = new Set()
 
   /** Resolves to null if the report is not queued. `onLost` is called if the row is cancelled or taken over. */
   async function acquireLease (reportId, onLost) {
-    const claim = { state: 'uploading', leaseOwnerId }
+    const claim = { state: 'uploading', leaseId: Math.random().toString(36).slice(2) }
     const isAcquired = await queueStore.updateItem(reportId, { ...claim, leaseRenewedAtMs: Date.now() }, { state: 'queued' })
     if (!isAcquired) return null
+    heldLeaseIds.add(claim.leaseId)
 
     async function renewLease () {
       const isRenewed = await queueStore.updateItem(reportId, { leaseRenewedAtMs: Date.now() }, claim)
@@ -24,10 +25,13 @@ export function createLeases ({ queueStore, trackTask }) {
       /** Applies `changes`, unless the lease was lost. */
       release (changes) {
         clearInterval(interval)
-        return queueStore.updateItem(reportId, changes, claim)
+        return queueStore.updateItem(reportId, changes, claim).finally(() => heldLeaseIds.delete(claim.leaseId))
       }
     }
   }
 
-  return { acquireLease, releaseExpiredLeases: () => queueStore.releaseExpiredLeases(leaseOwnerId, LEASE_DURATION_MS) }
+  // After a suspension this engine's own leases look expired, although their native tasks still run.
+  const releaseExpiredLeases = () => queueStore.releaseExpiredLeases(LEASE_DURATION_MS, [...heldLeaseIds])
+
+  return { acquireLease, releaseExpiredLeases }
 }

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
 import {
-  assertPublishedVideo, CREATE_ROUTE, MINUTE_MS, SEGMENT_ROUTE, setUpEngine, setUpHangingUpload, waitForCalls
+  assertPublishedVideo, COMPLETE_ROUTE, CREATE_ROUTE, MINUTE_MS, SEGMENT_ROUTE, setUpEngine, setUpHangingUpload,
+  waitForCalls
 } from '../../../test-support/upload/setUpEngine.js'
-import { queueReport } from '../../../test-support/upload/testRecording.js'
+import { queueReport, recordReport } from '../../../test-support/upload/testRecording.js'
 
 test('the background task sends a queued report and waits for its publication', async (t) => {
   const { server, device } = await setUpEngine(t)
@@ -68,4 +69,16 @@ test('a lease expires when the clock is set back', async (t) => {
   await device.runBackgroundTask()
 
   assertPublishedVideo(server, report)
+})
+
+test('the app keeps its own lease after a suspension that stopped its timers', async (t) => {
+  const { clock, server, device } = await setUpEngine(t)
+  server.addFault(COMPLETE_ROUTE, faults.holdRequest(), { times: 1 })
+  await recordReport(device, { mode: 'live', durationS: 1 })
+  await waitForCalls(server, COMPLETE_ROUTE)
+
+  clock.setSystemTime(Date.now() + MINUTE_MS)
+  await device.engine.runQueue()
+
+  assert.equal(server.listCalls(COMPLETE_ROUTE).length, 1)
 })

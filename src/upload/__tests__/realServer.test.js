@@ -12,7 +12,7 @@ import { installClock, MINUTE_MS } from '../../../test-support/upload/setUpEngin
 import { createDevice } from '../../../test-support/upload/testDevice.js'
 import { startRecording } from '../../../test-support/upload/testRecording.js'
 import { waitUntil } from '../../../test-support/waitUntil.js'
-import { MAX_ATTEMPTS } from '../index.js'
+import { MAX_ATTEMPTS } from '../outcomes.js'
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 1)
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 12)
