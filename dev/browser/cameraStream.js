@@ -33,9 +33,10 @@ async function openSceneStream ({ facing, isLandscape }) {
   const canvas = isLandscape ? createCanvas(LONG_EDGE, SHORT_EDGE) : createCanvas(SHORT_EDGE, LONG_EDGE)
   const context = canvas.getContext('2d', { alpha: false })
   const stream = canvas.captureStream()
+  const isMotionReduced = matchMedia('(prefers-reduced-motion: reduce)').matches
 
   function drawFrame () {
-    const timeS = performance.now() / 1000
+    const timeS = isMotionReduced ? 0 : performance.now() / 1000
     const x = (canvas.width - SCENE_SIZE) / 2 + PAN_AMPLITUDE * Math.sin(timeS * 0.8)
     const y = (canvas.height - SCENE_SIZE) / 2 + PAN_AMPLITUDE * Math.sin(timeS * 0.5)
     context.drawImage(scene, Math.round(x), Math.round(y))

@@ -1,13 +1,28 @@
 import { Camera, CameraView } from 'expo-camera'
-import { useImperativeHandle, useRef, useState } from 'react'
+import { useEffect, useImperativeHandle, useRef, useState } from 'react'
 import { Linking, Platform, StyleSheet } from 'react-native'
 import { createDeferred } from '../utils/deferred.js'
 import { getCameraPath } from './videoFiles.js'
+
+const ANDROID_RELEASE_DELAY_MS = 100
+
+/** Android unbinds every camera when it destroys a camera view, so a new view waits for the removal of the last. */
+function useIsPreviousViewReleased () {
+  const [isReleased, setIsReleased] = useState(Platform.OS !== 'android')
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsReleased(true), ANDROID_RELEASE_DELAY_MS)
+    return () => clearTimeout(timeoutId)
+  }, [])
+
+  return isReleased
+}
 
 function CameraSession ({ ref, quality, facing, zoom, isTorchOn, onError }) {
   const viewRef = useRef(null)
   const progressListenerRef = useRef(null)
   const [readiness] = useState(createDeferred)
+  const isPreviousViewReleased = useIsPreviousViewReleased()
 
   useImperativeHandle(ref, () => ({
     async recordVideo ({ maxDurationS, onProgress }) {
@@ -24,7 +39,7 @@ function CameraSession ({ ref, quality, facing, zoom, isTorchOn, onError }) {
     progressListenerRef.current({ durationS: duration, fileSizeBytes: fileSize })
   }
 
-  return (
+  return isPreviousViewReleased && (
     <CameraView
       ref={viewRef}
       style={StyleSheet.absoluteFill}

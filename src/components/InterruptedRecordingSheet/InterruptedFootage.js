@@ -5,7 +5,7 @@ import { useRecipientsByIds } from '../../hooks/useRecipientsByIds.js'
 import { spacing } from '../../theme/index.js'
 import { formatDateTime } from '../../utils/formatDates.js'
 import { formatNameList } from '../../utils/formatNames.js'
-import { Thumbnail } from '../../screens/Reports/components/Thumbnail.js'
+import { Thumbnail } from '../reports/Thumbnail.js'
 import { Card, ListRow, Text } from '../ui/index.js'
 
 export function InterruptedFootage ({ item, onPress }) {

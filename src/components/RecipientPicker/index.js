@@ -1,74 +1,47 @@
-import { formatPhoneNumber } from '@sitereel/contract'
 import { useIsFocused } from 'expo-router'
-import { StyleSheet } from 'react-native'
-import { FlatList } from 'react-native-gesture-handler'
+import { StyleSheet, View } from 'react-native'
+import { useIsLandscape } from '../../hooks/useIsLandscape.js'
 import { spacing } from '../../theme/index.js'
-import {
-  Avatar, BottomSheet, Button, Checkbox, Divider, IconDisc, ListRow, SearchField, Text
-} from '../ui/index.js'
+import { BottomSheet, Button, IconButton, SearchField } from '../ui/index.js'
+import { RecipientOptions } from './RecipientOptions.js'
 import { useRecipientSelection } from './useRecipientSelection.js'
 
-function NewRecipientRow ({ onPress }) {
-  const leading = <IconDisc icon='person-add' size={44} />
-  return <ListRow isFlush title='New recipient' titleColor='accentText' leading={leading} onPress={onPress} />
-}
-
-function RecipientOption ({ recipient, isChecked, onPress }) {
-  return (
-    <>
-      <Divider />
-      <ListRow
-        isFlush
-        role='checkbox'
-        aria-checked={isChecked}
-        title={recipient.name}
-        subtitle={[recipient.email, recipient.phone && formatPhoneNumber(recipient.phone)]}
-        leading={<Avatar name={recipient.name} />}
-        trailing={<Checkbox isChecked={isChecked} />}
-        onPress={onPress}
-      />
-    </>
-  )
-}
-
-function NoMatches ({ query }) {
-  return <Text color='textSecondary' align='center' style={styles.noMatches}>Nothing for “{query.trim()}”</Text>
-}
+const TITLE = 'Send to'
 
 /** `onConfirm` receives the chosen ids. The sheet hides while the form for a new recipient is on top. */
-export function RecipientPicker ({ isOpen, selectedIds, onConfirm, onClose }) {
+export function RecipientPicker ({ isOpen, selectedIds, confirmLabel = 'Done', onConfirm, onClose }) {
   const isFocused = useIsFocused()
-  const { query, visibleRecipients, checkedIds, setQuery, toggleRecipient, createRecipient } =
-    useRecipientSelection(isOpen, selectedIds)
-  const doneLabel = checkedIds.length > 0 ? `Done · ${checkedIds.length} selected` : 'Done'
+  const isLandscape = useIsLandscape()
+  const selection = useRecipientSelection(isOpen, selectedIds)
+  const { query, checkedIds, setQuery } = selection
+
+  const searchField = <SearchField placeholder='Search recipients' value={query} onChangeText={setQuery} />
+  const confirmButton = (
+    <Button
+      label={checkedIds.length > 0 ? `${confirmLabel} · ${checkedIds.length} selected` : 'Done'}
+      isCompact={isLandscape}
+      onPress={() => onConfirm(checkedIds)}
+    />
+  )
+  // In landscape, a title, a footer and the keyboard would leave no height for the list.
+  const toolbar = (
+    <View style={styles.toolbar}>
+      <View style={styles.search}>{searchField}</View>
+      {confirmButton}
+      <IconButton icon='close' accessibilityLabel='Close' onPress={onClose} />
+    </View>
+  )
+  const layoutProps = isLandscape ? { label: TITLE } : { title: TITLE, footer: confirmButton }
 
   return (
-    <BottomSheet
-      hasList
-      title='Send to'
-      isOpen={isOpen && isFocused}
-      footer={<Button label={doneLabel} onPress={() => onConfirm(checkedIds)} />}
-      onClose={onClose}
-    >
-      <SearchField placeholder='Search recipients' value={query} onChangeText={setQuery} />
-      <FlatList
-        data={visibleRecipients}
-        keyboardShouldPersistTaps='handled'
-        keyboardDismissMode='on-drag'
-        ListHeaderComponent={<NewRecipientRow onPress={createRecipient} />}
-        ListEmptyComponent={query.trim() ? <NoMatches query={query} /> : null}
-        renderItem={({ item }) => (
-          <RecipientOption
-            recipient={item}
-            isChecked={checkedIds.includes(item.id)}
-            onPress={() => toggleRecipient(item.id)}
-          />
-        )}
-      />
+    <BottomSheet hasList isOpen={isOpen && isFocused} onClose={onClose} {...layoutProps}>
+      {isLandscape ? toolbar : searchField}
+      <RecipientOptions selection={selection} />
     </BottomSheet>
   )
 }
 
 const styles = StyleSheet.create({
-  noMatches: { padding: spacing.xxl }
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: { flex: 1 }
 })

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router'
-import { useCallback } from 'react'
+import { useIsFocused } from 'expo-router'
+import { useEffect } from 'react'
 import { Screen } from '../../components/ui/index.js'
 import { useAuth } from '../../hooks/useAuth.js'
 import { ThemeProvider } from '../../theme/index.js'
@@ -11,10 +11,13 @@ import { usePermissions } from './hooks/usePermissions.js'
 const MAX_VIEWFINDER_FONT_SCALE = 1.3
 
 export function CaptureScreen () {
+  const isFocused = useIsFocused()
   const { refreshUser } = useAuth()
   const { permissions, canRecord, requestPermissions } = usePermissions()
 
-  useFocusEffect(useCallback(() => { refreshUser() }, [refreshUser]))
+  useEffect(() => {
+    if (isFocused) refreshUser()
+  }, [isFocused, refreshUser])
 
   if (canRecord) {
     return (

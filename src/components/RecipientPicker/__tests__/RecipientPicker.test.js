@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { PRIYA, TOM } from '../../../../test-support/fixtures.js'
-import { pressButton } from '../../../../test-support/interactions.js'
+import { fillField, pressButton } from '../../../../test-support/interactions.js'
 import { renderSignedInApp } from '../../../../test-support/renderApp.js'
 
 function createCustomers (count, fields) {
@@ -17,7 +17,6 @@ async function openPicker (recipients = [PRIYA, { ...TOM, isDefault: false }]) {
 }
 
 const getOption = (name) => screen.getByRole('checkbox', { name })
-const searchFor = (query) => fireEvent.changeText(screen.getByLabelText('Search recipients'), query)
 
 test('each row shows the addresses that will be alerted', async () => {
   await openPicker()
@@ -48,7 +47,7 @@ test('Close discards the selection', async () => {
 test('a search filters the rows and keeps the selection', async () => {
   await openPicker()
 
-  await searchFor('07700 900')
+  await fillField('Search recipients', '07700 900')
 
   expect(screen.getByRole('checkbox')).toHaveTextContent(/Tom Reeve/)
   expect(screen.getByText('Done · 1 selected')).toBeOnTheScreen()
@@ -57,7 +56,7 @@ test('a search filters the rows and keeps the selection', async () => {
 test('a search without a match says so', async () => {
   await openPicker()
 
-  await searchFor('Harbour')
+  await fillField('Search recipients', 'Harbour')
 
   expect(screen.getByText('Nothing for “Harbour”')).toBeOnTheScreen()
 })
@@ -66,8 +65,8 @@ test('a new recipient is selected on return to the picker', async () => {
   await openPicker()
 
   await pressButton('New recipient')
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Dan Whitlock')
-  await fireEvent.changeText(screen.getByLabelText('Email'), 'dan@example.com')
+  await fillField('Name', 'Dan Whitlock')
+  await fillField('Email', 'dan@example.com')
   await pressButton(/^Save/)
 
   expect(await screen.findByRole('checkbox', { name: /Dan Whitlock/ })).toBeChecked()
@@ -76,7 +75,7 @@ test('a new recipient is selected on return to the picker', async () => {
 
 test('the 51st recipient is refused with a message', async () => {
   await openPicker([...createCustomers(50, { isDefault: true }), { ...TOM, isDefault: false }])
-  await searchFor('Reeve')
+  await fillField('Search recipients', 'Reeve')
 
   await fireEvent.press(getOption(/Tom Reeve/))
 

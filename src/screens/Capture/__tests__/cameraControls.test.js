@@ -12,7 +12,7 @@ const { getScreenOrientationName, rotateDevice } = fakeScreenOrientation
 
 async function renderCapture () {
   await renderSignedInApp({ recipients: [PRIYA] })
-  await screen.findByRole('button', { name: 'Record' })
+  await waitFor(() => expect(fakeCamera.mountCount).toBe(1))
 }
 
 const toggleTorch = () => fireEvent.press(screen.getByRole('switch', { name: 'Torch' }))
@@ -33,7 +33,7 @@ test('Flip selects the front camera, which has no torch', async () => {
 
   await pressButton('Flip camera')
 
-  expect(fakeCamera.view.props).toMatchObject({ facing: 'front', enableTorch: false })
+  await waitFor(() => expect(fakeCamera.view.props).toMatchObject({ facing: 'front', enableTorch: false }))
   expect(screen.queryByRole('switch', { name: 'Torch' })).toBeNull()
 })
 

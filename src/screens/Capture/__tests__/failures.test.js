@@ -46,6 +46,7 @@ test('a camera that fails to open can be opened again', async () => {
 test('Record waits until the camera is ready', async () => {
   fakeCamera.mountOutcome = 'hang'
   await renderSignedInApp({ recipients: [PRIYA] })
+  await waitFor(() => expect(fakeCamera.mountCount).toBe(1))
   await pressRecord()
   await screen.findByRole('timer')
   expect(fakeCamera.recording).toBeNull()

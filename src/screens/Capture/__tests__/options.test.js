@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { fakeCamera } from '../../../../test-support/expo/camera.js'
 import { PRIYA, TOM } from '../../../../test-support/fixtures.js'
-import { pressButton } from '../../../../test-support/interactions.js'
+import { fillField, pressButton } from '../../../../test-support/interactions.js'
 import { recordReport, waitForPublication } from '../../../../test-support/recordReport.js'
 import { renderSignedInApp } from '../../../../test-support/renderApp.js'
 
@@ -20,6 +20,16 @@ test('chips show full names when first names are equal', async () => {
 
   expect(await screen.findByText('Priya Shah')).toBeOnTheScreen()
   expect(screen.getByText('Priya Patel')).toBeOnTheScreen()
+})
+
+test('the Add button shows the recipient count when the chips overflow', async () => {
+  await renderSignedInApp({ recipients: [PRIYA, TOM] })
+  const chip = await screen.findByText('Priya')
+
+  await fireEvent(chip, 'layout', { nativeEvent: { layout: { width: 100 } } })
+  await fireEvent(chip, 'contentSizeChange', 240)
+
+  expect(screen.getByRole('button', { name: 'Add recipient' })).toHaveTextContent(/2$/)
 })
 
 test('a removed recipient does not receive the report', async () => {
@@ -43,8 +53,8 @@ test('the first recipient is added straight from Capture, and is selected', asyn
   await renderSignedInApp()
 
   await pressButton('Add recipient')
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Dan Whitlock')
-  await fireEvent.changeText(screen.getByLabelText('Email'), 'dan@example.com')
+  await fillField('Name', 'Dan Whitlock')
+  await fillField('Email', 'dan@example.com')
   await pressButton(/^Save/)
 
   expect(await screen.findByRole('button', { name: 'Remove Dan Whitlock' })).toBeOnTheScreen()

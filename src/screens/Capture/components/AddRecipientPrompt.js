@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { Icon, IconDisc, PressableScale, Text } from '../../../components/ui/index.js'
+import { useIsLandscape } from '../../../hooks/useIsLandscape.js'
 import { durations, radii, sizes, spacing, ThemeProvider, useStyles, useTheme } from '../../../theme/index.js'
 import { getErrorMessage } from '../../../utils/errorMessages.js'
-import { useIsLandscape } from '../hooks/useIsLandscape.js'
 
 const ARROW_SIZE = 14
 

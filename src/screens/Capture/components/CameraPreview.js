@@ -2,7 +2,6 @@ import { LinearGradient } from 'expo-linear-gradient'
 import { memo, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler'
-import { clamp } from 'react-native-reanimated'
 import { useAdapters } from '../../../contexts/AdaptersContext.js'
 import { useTheme } from '../../../theme/index.js'
 import { VIDEO_QUALITY_BY_MODE } from '../recorder/videoQuality.js'
@@ -19,7 +18,7 @@ export const CameraPreview = memo(function CameraPreview ({ cameraRef, mode, ...
   const [zoom, setZoom] = useState(0)
 
   function scaleZoom (scale) {
-    setZoom((currentZoom) => clamp(currentZoom + Math.log2(scale) * ZOOM_PER_DOUBLING, 0, 1))
+    setZoom((currentZoom) => Math.min(1, Math.max(0, currentZoom + Math.log2(scale) * ZOOM_PER_DOUBLING)))
   }
 
   const pinchGesture = usePinchGesture({

@@ -1,9 +1,18 @@
-import { useState } from 'react'
-import { ConfirmSheet, IconButton } from '../../../components/ui/index.js'
+import { Fragment, useState } from 'react'
+import { Button, ButtonRow, ConfirmSheet, IconButton } from '../../../components/ui/index.js'
+import { useIsLandscape } from '../../../hooks/useIsLandscape.js'
 
 /** The recording continues while the confirmation is open. */
 export function DiscardButton ({ size, onDiscard }) {
   const [isConfirming, setIsConfirming] = useState(false)
+  const closeSheet = () => setIsConfirming(false)
+  const ButtonGroup = useIsLandscape() ? ButtonRow : Fragment
+  const buttons = (
+    <ButtonGroup>
+      <Button label='Discard recording' variant='destructive' onPress={onDiscard} />
+      <Button label='Keep recording' variant='secondary' onPress={closeSheet} />
+    </ButtonGroup>
+  )
 
   return (
     <>
@@ -18,11 +27,9 @@ export function DiscardButton ({ size, onDiscard }) {
         isOpen={isConfirming}
         icon='trash'
         title='Discard this recording?'
-        message='The video will be deleted and nothing will be sent. It’s still recording.'
-        confirmLabel='Discard recording'
-        cancelLabel='Keep recording'
-        onConfirm={onDiscard}
-        onClose={() => setIsConfirming(false)}
+        message='You’re still recording. If you discard it, the video is deleted and nothing is sent.'
+        footer={buttons}
+        onClose={closeSheet}
       />
     </>
   )

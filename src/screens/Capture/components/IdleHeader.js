@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { UploadBanner } from '../../../components/UploadBanner/index.js'
 import { useAdapters } from '../../../contexts/AdaptersContext.js'
+import { useIsLandscape } from '../../../hooks/useIsLandscape.js'
 import { spacing } from '../../../theme/index.js'
 import { showErrorToast } from '../../../utils/toast.js'
 import { CaptureNotice } from './CaptureNotice.js'
@@ -10,6 +11,7 @@ import { RecentJobNames } from './RecentJobNames.js'
 
 export function IdleHeader ({ options, isLocationAllowed }) {
   const { camera } = useAdapters()
+  const isLandscape = useIsLandscape()
   const { mode, jobName, setJobName } = options
   const openSettings = () => camera.openSettings().catch(showErrorToast)
 
@@ -21,7 +23,7 @@ export function IdleHeader ({ options, isLocationAllowed }) {
           ? <LocationBadge />
           : <LocationBadge accessibilityHint='Opens settings' onPress={openSettings} />}
       </View>
-      {jobName === '' && <RecentJobNames onSelect={setJobName} />}
+      {jobName === '' && !isLandscape && <RecentJobNames onSelect={setJobName} />}
       <CaptureNotice mode={mode} />
       <UploadBanner />
     </View>

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 import { Icon, useInputProps } from '../../../components/ui/index.js'
 import { radii, spacing, typography, useStyles, useTheme } from '../../../theme/index.js'
+import { useIsCompact } from '../hooks/useIsCompact.js'
 
 const ICON_SIZE = 20
 const ICON_OFFSET = 14
@@ -11,6 +12,7 @@ export function JobNameField ({ value, onChangeText }) {
   const styles = useStyles(createStyles)
   const { colors, maxFontScale } = useTheme()
   const inputProps = useInputProps()
+  const isCompact = useIsCompact()
   const [isFocused, setIsFocused] = useState(false)
 
   return (
@@ -19,7 +21,7 @@ export function JobNameField ({ value, onChangeText }) {
       <TextInput
         {...inputProps}
         aria-label='Job name'
-        placeholder='Add a job name'
+        placeholder={isCompact ? 'Job name' : 'Add a job name'}
         placeholderTextColor={colors.onMediaMuted}
         value={value}
         maxLength={MAX_JOB_NAME_LENGTH}

@@ -3,6 +3,7 @@ import { Badge, Button, Card, Icon, IconDisc, ListRow, Screen, Text } from '../.
 import { useAdapters } from '../../../contexts/AdaptersContext.js'
 import { spacing } from '../../../theme/index.js'
 import { showErrorToast } from '../../../utils/toast.js'
+import { useIsCompact } from '../hooks/useIsCompact.js'
 
 const PERMISSION_ROWS = [
   { name: 'camera', icon: 'videocam-outline', title: 'Camera', subtitle: 'To film the site' },
@@ -20,6 +21,7 @@ const isBlocked = ({ granted, canAskAgain }) => !granted && !canAskAgain
 
 export function PermissionExplanation ({ permissions, onRequest }) {
   const { camera } = useAdapters()
+  const isCompact = useIsCompact()
   const footer = isBlocked(permissions.camera) || isBlocked(permissions.microphone)
     ? <Button label='Open settings' icon='settings-outline' onPress={() => camera.openSettings().catch(showErrorToast)} />
     : <Button label='Continue' onPress={onRequest} />
@@ -27,7 +29,7 @@ export function PermissionExplanation ({ permissions, onRequest }) {
   return (
     <Screen isTab footer={footer} contentStyle={styles.content}>
       <View style={styles.introduction}>
-        <IconDisc icon='videocam' size={96} style={styles.disc} />
+        {!isCompact && <IconDisc icon='videocam' size={96} style={styles.disc} />}
         <Text role='heading' variant='title1' align='center'>Allow the camera{'\n'}and microphone</Text>
         <Text color='textSecondary' align='center'>
           Sitereel needs both to record a report. Nothing is recorded until you tap record.

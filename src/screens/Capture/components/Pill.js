@@ -11,7 +11,12 @@ export function Pill ({ icon, iconColor = 'onMedia', label, numberOfLines = 1, s
   const Container = containerProps.onPress ? PressableScale : View
 
   return (
-    <Container hitSlop={PILL_HIT_SLOP} style={[styles.pill, style]} {...containerProps}>
+    <Container
+      aria-label={containerProps.onPress && label}
+      hitSlop={PILL_HIT_SLOP}
+      style={[styles.pill, style]}
+      {...containerProps}
+    >
       {icon && <Icon name={icon} size={18} color={iconColor} />}
       <Text variant='label' color='onMedia' numberOfLines={numberOfLines} style={styles.label}>{label}</Text>
       {children}

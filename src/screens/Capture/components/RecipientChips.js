@@ -1,14 +1,17 @@
+import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Avatar, Icon, PressableScale, Text } from '../../../components/ui/index.js'
 import { radii, sizes, spacing, useStyles } from '../../../theme/index.js'
 import { getShortNames } from '../../../utils/formatNames.js'
+import { useIsCompact } from '../hooks/useIsCompact.js'
 
 function RecipientChip ({ name, shortName, onPress }) {
   const styles = useStyles(createStyles)
+  const isCompact = useIsCompact()
 
   return (
-    <PressableScale aria-label={`Remove ${name}`} onPress={onPress} style={styles.chip}>
-      <Avatar name={name} size={36} variant='light' />
+    <PressableScale aria-label={`Remove ${name}`} onPress={onPress} style={[styles.chip, isCompact && styles.compactChip]}>
+      {!isCompact && <Avatar name={name} size={36} variant='light' />}
       <Text variant='bodyStrong' color='onMedia' numberOfLines={1} style={styles.name}>{shortName}</Text>
       <Icon name='close' size={17} color='onMediaMuted' />
     </PressableScale>
@@ -17,13 +20,19 @@ function RecipientChip ({ name, shortName, onPress }) {
 
 export function RecipientChips ({ recipients, onAdd, onRemove }) {
   const styles = useStyles(createStyles)
+  const [visibleWidth, setVisibleWidth] = useState(Infinity)
+  const [contentWidth, setContentWidth] = useState(0)
   const shortNames = getShortNames(recipients)
+  // The count reveals recipients whose chips are scrolled out of view.
+  const hasOverflow = Math.floor(contentWidth) > Math.ceil(visibleWidth)
 
   return (
     <View style={styles.row}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
         style={styles.list}
         contentContainerStyle={styles.chips}
       >
@@ -32,8 +41,8 @@ export function RecipientChips ({ recipients, onAdd, onRemove }) {
         ))}
       </ScrollView>
       <PressableScale aria-label='Add recipient' onPress={onAdd} style={[styles.chip, styles.addChip]}>
-        <Icon name='add' size={22} color='onMedia' />
-        <Text variant='bodyStrong' color='onMedia'>Add</Text>
+        <Icon name={hasOverflow ? 'person-add' : 'add'} size={20} color='onMedia' />
+        <Text variant='bodyStrong' color='onMedia'>{hasOverflow ? recipients.length : 'Add'}</Text>
       </PressableScale>
     </View>
   )
@@ -53,6 +62,8 @@ const createStyles = ({ colors }) => StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.mediaScrim
   },
-  addChip: { gap: 2, paddingLeft: spacing.buttonGap, paddingRight: spacing.lg },
+  compactChip: { paddingLeft: spacing.lg },
+  // With a fixed width, the label cannot change whether the chips overflow.
+  addChip: { justifyContent: 'center', gap: spacing.xs, width: 84 },
   name: { maxWidth: 140 }
 })

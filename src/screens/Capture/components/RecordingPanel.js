@@ -8,6 +8,7 @@ import { isOnlineAtom, isServerReachableAtom } from '../../../state.js'
 import { radii, spacing, useStyles } from '../../../theme/index.js'
 import { playWarningHaptic } from '../../../utils/haptics.js'
 import { recordingProgressAtom } from '../atoms.js'
+import { useIsCompact } from '../hooks/useIsCompact.js'
 import { describeRecording, formatTimer, LIMIT_WARNING_S } from '../recorder/describeRecording.js'
 import { LocationBadge } from './LocationBadge.js'
 import { RecordingBadge } from './RecordingBadge.js'
@@ -15,6 +16,7 @@ import { RecordingTimeline } from './RecordingTimeline.js'
 
 export function RecordingPanel ({ reportId, mode }) {
   const styles = useStyles(createStyles)
+  const isCompact = useIsCompact()
   const { durationS, fileSizeBytes } = useAtomValue(recordingProgressAtom)
   const uploadedBytes = useUploadProgress(reportId)?.uploadedBytes ?? 0
   const isOnline = useAtomValue(isOnlineAtom)
@@ -42,7 +44,7 @@ export function RecordingPanel ({ reportId, mode }) {
       <View style={styles.row}>
         <Icon name={status.icon} size={18} color='onMedia' />
         <Text variant='label' color='onMedia' isTabular style={styles.statusText}>{status.text}</Text>
-        {status.sizeText && <Text variant='subhead' color='onMediaMuted' isTabular>{status.sizeText}</Text>}
+        {!isCompact && <Text variant='subhead' color='onMediaMuted' isTabular>{status.sizeText}</Text>}
       </View>
     </View>
   )

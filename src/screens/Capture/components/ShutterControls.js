@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 import { IconButton } from '../../../components/ui/index.js'
+import { useIsLandscape } from '../../../hooks/useIsLandscape.js'
 import { spacing } from '../../../theme/index.js'
 import { playImpactHaptic } from '../../../utils/haptics.js'
-import { useIsLandscape } from '../hooks/useIsLandscape.js'
+import { useIsCompact } from '../hooks/useIsCompact.js'
 import { DiscardButton } from './DiscardButton.js'
 import { Pill } from './Pill.js'
 import { RecordButton } from './RecordButton.js'
@@ -39,7 +40,9 @@ export function ShutterControls ({ recorder, cameraControls, onRecord }) {
   const { recording, isStopping, stopRecording } = recorder
   const { facing, isTorchOn, toggleTorch, flipCamera } = cameraControls
   const isLandscape = useIsLandscape()
+  const isCompact = useIsCompact()
   const isRecording = recording !== null
+  const hasSpaceForCaption = !(isLandscape && isCompact)
 
   function stopAndSend () {
     playImpactHaptic()
@@ -54,7 +57,7 @@ export function ShutterControls ({ recorder, cameraControls, onRecord }) {
         {!isRecording && <FlipButton onPress={flipCamera} />}
         {isRecording && !isStopping && <DiscardButton size={SIDE_BUTTON_SIZE} onDiscard={() => stopRecording('discard')} />}
       </View>
-      {isRecording && (
+      {isRecording && hasSpaceForCaption && (
         <View aria-hidden style={[styles.caption, isLandscape ? styles.sideCaption : styles.bottomCaption]}>
           <Pill label={isStopping ? 'Finishing…' : 'Stop and send'} style={styles.captionPill} />
         </View>

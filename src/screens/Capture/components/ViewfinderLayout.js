@@ -2,12 +2,12 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FocusedStatusBar } from '../../../components/ui/index.js'
+import { useIsLandscape } from '../../../hooks/useIsLandscape.js'
 import { spacing, useStyles } from '../../../theme/index.js'
-import { useIsLandscape } from '../hooks/useIsLandscape.js'
 
 const MAX_HEADER_WIDTH = 480
 
-/** Arranges the controls over `children`. Nothing moves or resizes when a recording hides the tab bar. */
+/** Arranges the controls over `children`. The picture and the buttons stay still when a recording hides the tab bar. */
 export function ViewfinderLayout ({ isRecording, header, footer, controls, children }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
@@ -20,6 +20,8 @@ export function ViewfinderLayout ({ isRecording, header, footer, controls, child
     paddingLeft: insets.left,
     paddingRight: insets.right
   }
+  // In landscape the footer is beside the controls, so it can move into the space of the tab bar.
+  const contentBounds = isLandscape && isRecording && { height: frame.height - insets.top - insets.bottom }
 
   function handleLayout ({ nativeEvent }) {
     if (!isRecording) setIdleHeight(nativeEvent.layout.height)
@@ -30,7 +32,7 @@ export function ViewfinderLayout ({ isRecording, header, footer, controls, child
       <FocusedStatusBar />
       <View style={[styles.preview, { height: frame.height }]}>{children}</View>
       <View style={[styles.overlay, isLandscape && styles.landscapeOverlay, overlayBounds]}>
-        <View style={styles.content}>
+        <View style={[styles.content, contentBounds]}>
           <View style={[styles.header, insets.top > 0 && styles.insetHeader]}>{header}</View>
           {footer}
         </View>

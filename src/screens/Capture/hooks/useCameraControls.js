@@ -1,18 +1,20 @@
-import { useFocusEffect } from 'expo-router'
-import { useCallback, useRef, useState } from 'react'
+import { useIsFocused } from 'expo-router'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { logError } from '../../../utils/logError.js'
 
 export function useCameraControls () {
+  const isFocused = useIsFocused()
   const cameraRef = useRef(null)
   const [facing, setFacing] = useState('back')
   const [isTorchOn, setIsTorchOn] = useState(false)
   const [isUnavailable, setIsUnavailable] = useState(false)
   const [restartCount, setRestartCount] = useState(0)
 
-  useFocusEffect(useCallback(() => () => {
+  useEffect(() => {
+    if (isFocused) return
     setIsTorchOn(false)
     setIsUnavailable(false)
-  }, []))
+  }, [isFocused])
 
   const handleError = useCallback((error) => {
     logError(error)

@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router'
+import { useIsFocused } from 'expo-router'
 import { useSetAtom } from 'jotai'
-import { useCallback } from 'react'
+import { useEffect } from 'react'
 import { locationStatusAtom } from '../atoms.js'
 import { isFixRecent, watchLocation } from '../recorder/location.js'
 
@@ -8,9 +8,11 @@ const EXPIRY_INTERVAL_MS = 15_000
 
 /** Keeps locationStatusAtom current while the screen has focus. */
 export function useLocationWatch (isLocationAllowed) {
+  const isFocused = useIsFocused()
   const setStatus = useSetAtom(locationStatusAtom)
 
-  useFocusEffect(useCallback(() => {
+  useEffect(() => {
+    if (!isFocused) return
     if (!isLocationAllowed) {
       setStatus({ fix: null, isSearching: false })
       return
@@ -30,5 +32,5 @@ export function useLocationWatch (isLocationAllowed) {
       clearInterval(intervalId)
       stopWatching()
     }
-  }, [isLocationAllowed, setStatus]))
+  }, [isFocused, isLocationAllowed, setStatus])
 }
