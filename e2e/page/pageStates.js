@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test'
-import { milliseconds } from 'date-fns'
+import { milliseconds } from 'date-fns/milliseconds'
 import sharp from 'sharp'
 import { generateSceneVideo, getArtworkPath } from '../../dev/seed/sceneVideo.js'
 import { generateVideo } from '../../server/test-support/media.js'
@@ -119,14 +119,11 @@ export const OPENER_BY_PAGE_STATE = {
   },
 
   'comment-server-error': async (page, server) => {
+    // axe itself needs JavaScript, so only the page's script is blocked.
+    await page.route('**/report.js', (route) => route.abort())
     await openPublishedReport(page, server)
     await server.database.schema.alterTable('comments').renameTo('unavailableComments').execute()
-    // submit() skips the page's handler, as a browser without JavaScript does.
-    await page.locator('form').evaluate((form) => form.querySelector('button').addEventListener('click', (event) => {
-      event.preventDefault()
-      form.submit()
-    }))
     await submitComment(page)
-    await page.waitForURL(/comments/)
+    await waitForText(page, 'Comment not posted')
   }
 }

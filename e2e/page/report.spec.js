@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns'
+import { milliseconds } from 'date-fns/milliseconds'
 import { enqueueJob } from '../../server/src/jobs/enqueueJob.js'
 import { listReportObjects } from '../../server/src/reports/reportFiles.js'
 import { createCompletedReport } from '../../server/test-support/reports.js'

@@ -16,7 +16,7 @@ const FORMAT_OPTIONS = {
 // Creating a formatter costs far more than using one, and a page can hold 1,000 dates.
 const formatterCache = new Map()
 
-function getLocaleParts (date, timeZone, locale) {
+function getParts (date, timeZone, locale = 'en-US') {
   const cacheKey = `${locale} ${timeZone.toLowerCase()}`
   if (!formatterCache.has(cacheKey)) {
     formatterCache.set(cacheKey, new Intl.DateTimeFormat(locale, { ...FORMAT_OPTIONS, timeZone }))
@@ -24,11 +24,12 @@ function getLocaleParts (date, timeZone, locale) {
   return Object.fromEntries(formatterCache.get(cacheKey).formatToParts(date).map(({ type, value }) => [type, value]))
 }
 
-const getParts = (date, timeZone) => getLocaleParts(date, timeZone, 'en-US')
-
 function getTimeZoneName (date, timeZone) {
-  const names = ABBREVIATION_LOCALES.map((locale) => getLocaleParts(date, timeZone, locale).timeZoneName)
-  return names.find((name) => /^[A-Z]+$/.test(name)) ?? names[0]
+  for (const locale of ABBREVIATION_LOCALES) {
+    const { timeZoneName } = getParts(date, timeZone, locale)
+    if (/^[A-Z]+$/.test(timeZoneName)) return timeZoneName
+  }
+  return getParts(date, timeZone).timeZoneName
 }
 
 /** '09:38 BST' */

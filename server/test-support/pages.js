@@ -1,6 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
-import { addSeconds } from 'date-fns'
+import { addSeconds } from 'date-fns/addSeconds'
 import { listReportObjects } from '../src/reports/reportFiles.js'
 import { execFileAsync } from './media.js'
 import { buildReportBody, getDigest, waitUntilPublished } from './reports.js'

@@ -1,5 +1,5 @@
 import { ApiError } from '@sitereel/contract'
-import { subSeconds } from 'date-fns'
+import { subSeconds } from 'date-fns/subSeconds'
 import { scheduleCommentEmail } from '../notifications/commentEmail.js'
 
 const MAX_COMMENTS_PER_REPORT = 1000

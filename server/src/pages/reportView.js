@@ -1,5 +1,5 @@
 import { formatCoordinates, formatPhoneNumber, formatTimeCode, getInitials, getReportTitle } from '@sitereel/contract'
-import { formatDistanceStrict } from 'date-fns'
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import QRCode from 'qrcode'
 import { listComments } from '../comments/comments.js'
 import { formatDateTime, formatLongDate, formatLongDateTime, formatUtcTimestamp } from '../dates.js'

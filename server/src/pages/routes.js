@@ -6,6 +6,7 @@ import { registerEvidenceRoutes, registerSigningKeyRoute } from '../evidence/rou
 import { isReportExpired } from '../reports/reportExpiry.js'
 import { registerAssetRoutes } from './assets.js'
 import { registerFileRoutes } from './fileRoutes.js'
+import { getPageUrls } from './pageUrls.js'
 import { sendReportPage } from './reportPage.js'
 import { registerSecurityHeaders } from './securityHeaders.js'
 import { sendErrorPage, sendNotFoundPage, sendPendingPage } from './statusPages.js'
@@ -45,6 +46,12 @@ async function registerTokenRoutes (app, { dependencies }) {
   app.get('', { schema: { summary: 'Get the report page' } }, (request, reply) =>
     request.report.state === 'published' ? sendReportPage(dependencies, request, reply) : sendPendingPage(reply)
   )
+  // Without JavaScript, a refused comment leaves /comments in the address bar, from where it can be shared.
+  for (const url of ['/', '/comments']) {
+    app.get(url, { schema: { hide: true }, prefixTrailingSlash: 'slash' }, (request, reply) =>
+      reply.redirect(getPageUrls(request).page)
+    )
+  }
   app.register(registerPublishedReportRoutes, { dependencies })
 }
 

@@ -23,7 +23,7 @@ async function postComment (form) {
   const response = await fetch(form.action, {
     method: 'POST',
     body: new URLSearchParams(new FormData(form)),
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)
+    signal: AbortSignal.timeout?.(REQUEST_TIMEOUT_MS) // Absent before Safari 16.
   })
   const responsePage = new DOMParser().parseFromString(await response.text(), 'text/html')
   if (!responsePage.getElementById('comment-thread')) {

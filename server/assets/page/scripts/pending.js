@@ -7,8 +7,8 @@ const REQUEST_TIMEOUT_MS = 10_000
 /** The server sends `Retry-After` with this page until the report is published or deleted. */
 async function hasPageChanged () {
   try {
-    const options = { method: 'HEAD', cache: 'no-store', signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }
-    const response = await fetch(location.href, options)
+    const signal = AbortSignal.timeout?.(REQUEST_TIMEOUT_MS) // Absent before Safari 16.
+    const response = await fetch(location.href, { method: 'HEAD', cache: 'no-store', signal })
     return response.status < 500 && !response.headers.has('retry-after')
   } catch (error) {
     console.error(error)

@@ -9,7 +9,7 @@
 .comment-author { font-weight: 600; }
 
 /* `plaintext` gives each line its own direction. */
-.comment-body { margin-top: 2px; unicode-bidi: plaintext; white-space: pre-wrap; }
+.comment-body { width: fit-content; margin-top: 2px; unicode-bidi: plaintext; white-space: pre-wrap; }
 .comment-body .time-code { margin-right: 3px; vertical-align: 1px; }
 
 .time-code {
@@ -42,6 +42,7 @@ a.time-code::after { content: ''; position: absolute; inset: -13px -4px; }
 a.time-code:hover, a.time-code:active { background: var(--info); color: var(--surface); }
 
 .comments-empty { display: grid; justify-items: center; gap: 4px; padding-block: 16px 8px; text-align: center; }
+.comments-empty p { text-wrap: balance; }
 .comments-empty .disc { --disc-size: 72px; margin-bottom: 8px; }
 .comments-empty strong { font-size: 1.0625rem; font-weight: 600; }
 

@@ -95,6 +95,7 @@
   background: var(--tone-tint);
   font-size: 0.875rem;
   line-height: 1.43;
+  text-wrap: pretty;
 }
 
 .notice > .icon, .notice > .spinner { width: 22px; height: 22px; color: var(--tone); }

@@ -1,5 +1,3 @@
-#playback-error { margin: 12px var(--gutter) 0; }
-
 .sender h2 { font-size: 1.0625rem; }
 .contact-actions { display: flex; gap: 8px; }
 .contact-actions .button { flex: 1; }
@@ -19,14 +17,14 @@
   display: block;
   margin-top: 4px;
   font: inherit;
-  font-size: min(0.8125rem, 3.4vw);
+  font-size: clamp(0.75rem, 3.3vw, 0.8125rem);
   font-variant-numeric: tabular-nums;
   font-weight: 500;
   line-height: 1.7;
 }
 
 /* Inline blocks, since a selection of grid items is copied with line breaks. */
-.hash code span { display: inline-block; min-width: 25%; }
+.hash code span { display: inline-block; min-width: max(25%, 5.6em); }
 
 .integrity .facts { margin-top: -6px; }
 .integrity-actions { display: grid; gap: 8px; }

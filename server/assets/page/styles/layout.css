@@ -32,6 +32,7 @@ main { flex: 1; }
 }
 
 .player { margin-inline: calc(-1 * var(--gutter)); }
+.player .notice { margin: 12px var(--gutter) 0; }
 
 .player video, .player img {
   width: 100%;
@@ -82,7 +83,8 @@ main { flex: 1; }
   .summary { column-gap: 12px; margin-top: 8px; }
   .eyebrow, .summary-long { display: block; }
   .summary-short { display: none; }
-  .player { grid-area: player; margin-inline: 0; }
+  .player { grid-area: player; }
+  .player, .player .notice { margin-inline: 0; }
   .player video, .player img { border-radius: var(--radius-card); }
   .details { grid-area: details; gap: 16px; }
   .comments { grid-area: comments; }
@@ -97,8 +99,10 @@ main { flex: 1; }
 }
 
 @media screen and (min-width: 700px) and (max-width: 959.98px) {
-  .details { grid-template: 'sender times' auto 'location integrity' auto / 1fr 1fr; }
+  .details { grid-template-columns: 1fr 1fr; }
   .details > .card { justify-content: space-between; }
+  .details:not(:has(.map)) .integrity { grid-area: 1 / 2 / span 3; }
+  .details:has(.map) .times .facts > div { padding-block: 20px; }
 }
 
 @media screen and (min-width: 960px) {

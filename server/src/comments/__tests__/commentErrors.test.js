@@ -48,6 +48,15 @@ test('a request without a body is refused with the reason', async () => {
   assert.match(response.body, /Enter your name\./)
 })
 
+test('an oversized request is 413 and names the limit', async () => {
+  const { report } = await createPublishedReport(server)
+
+  const response = await server.app.inject().post(`${report.shareUrl}/comments`).body({ body: 'a'.repeat(2_000_000) })
+
+  assert.equal(response.statusCode, 413)
+  assert.match(response.body, /up to 1,000 characters/)
+})
+
 test('a line break and an emoji each count as one character', async () => {
   const { report } = await createPublishedReport(server)
 

@@ -71,6 +71,16 @@ for (const path of [`/r/${'a'.repeat(32)}`, '/r/truncated', '/r/%00', '/r/', '/r
   })
 }
 
+for (const suffix of ['/', '/comments']) {
+  test(`a link that ends in ${suffix} redirects to the page`, async () => {
+    const { report } = await createPublishedReport(server)
+
+    const response = await server.client.get(report.shareUrl + suffix)
+
+    assert.equal(server.url + response.headers.location, report.shareUrl)
+  })
+}
+
 test('an unexpected error shows the error page without its message', async (context) => {
   const { report } = await createPublishedReport(server)
   context.mock.method(server.database, 'selectFrom', () => { throw new Error('internal detail') })
