@@ -6,10 +6,10 @@ export function getBearerToken (request) {
 }
 
 /** Returns an onRequest hook that sets `request.userId`, or answers 401. */
-export function createAuthenticationHook ({ database, clock }) {
+export function createAuthenticationHook (dependencies) {
   return async function authenticateRequest (request) {
     const token = getBearerToken(request)
-    const userId = token && await verifyToken(database, token, clock.now())
+    const userId = token && await verifyToken(dependencies, token)
     if (!userId) throw new ApiError('unauthorized', 'the bearer token is missing, revoked or expired')
     request.userId = userId
   }

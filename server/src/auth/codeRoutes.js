@@ -3,7 +3,14 @@ import { z } from 'zod'
 import { assertCodeSignInAllowed } from './emailDomains.js'
 import { signInUser } from './signIn.js'
 import { sendSignInCodeEmail } from './signInCodeEmail.js'
-import { createSignInCode, redeemSignInCode } from './signInCodes.js'
+import { generateSignInCode, redeemSignInCode, saveSignInCode } from './signInCodes.js'
+
+async function issueSignInCode (dependencies, email) {
+  const code = generateSignInCode()
+  // Sent before it is saved, so that a failed resend leaves the code that the user already has valid.
+  await sendSignInCodeEmail(dependencies, email, code)
+  await saveSignInCode(dependencies, email, code)
+}
 
 export function registerCodeRoutes (app, dependencies, rateLimiters) {
   const { config } = dependencies
@@ -13,14 +20,25 @@ export function registerCodeRoutes (app, dependencies, rateLimiters) {
     schema: { summary: 'Email a sign-in code', body: requestCodeSchema, response: { 202: z.object({}) } }
   }, async ({ body: { email }, ip }, reply) => {
     assertCodeSignInAllowed(config, email)
-    await rateLimiters.codesPerEmailAndIp.consume(`${email} ${ip}`)
+    const emailAndIp = `${email} ${ip}`
+    await rateLimiters.codesPerEmailAndIp.consume(emailAndIp)
     await rateLimiters.codesPerIp.consume(ip)
-    await sendSignInCodeEmail(dependencies, email, await createSignInCode(dependencies, email))
+    try {
+      await issueSignInCode(dependencies, email)
+    } catch (error) {
+      // Retries during an SMTP outage must not lock the user out once it ends.
+      if (error.code === 'service_unavailable') await rateLimiters.codesPerEmailAndIp.refund(emailAndIp)
+      throw error
+    }
     return reply.code(202).send({})
   })
 
   app.post('/auth/verify', {
-    schema: { summary: 'Exchange a sign-in code for a token', body: verifyCodeSchema, response: { 200: signInResponseSchema } }
+    schema: {
+      summary: 'Exchange a sign-in code for a token',
+      body: verifyCodeSchema,
+      response: { 200: signInResponseSchema }
+    }
   }, async ({ body: { email, code } }) => {
     assertCodeSignInAllowed(config, email)
     await rateLimiters.wrongGuessesPerEmail.consume(email)

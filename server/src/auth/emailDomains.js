@@ -8,9 +8,14 @@ export function findOidcProvider ({ oidcProviders }, domain) {
   return oidcProviders.find(({ domains }) => domains.includes(domain))
 }
 
+export function isSsoRequired (config, email) {
+  return findOidcProvider(config, getEmailDomain(email)) !== undefined
+}
+
 export function assertCodeSignInAllowed (config, email) {
-  const domain = getEmailDomain(email)
-  if (findOidcProvider(config, domain)) throw new ApiError('sso_required', `domain ${domain} requires single sign-on`)
+  if (isSsoRequired(config, email)) {
+    throw new ApiError('sso_required', `domain ${getEmailDomain(email)} requires single sign-on`)
+  }
 }
 
 export function assertSignUpAllowed ({ allowedEmailDomains }, email) {

@@ -11,21 +11,29 @@ async function findOrCreateUser ({ config, clock }, transaction, email) {
     .returningAll()
     .executeTakeFirst()
   if (newUser) {
+    // Only the insert shows whether the account is new. A refusal rolls it back.
     assertSignUpAllowed(config, email)
     await startTrial(transaction, newUser.id, newUser.createdAt)
     return newUser
   }
   // The lock makes a concurrent disableUser wait, and then revoke the new token too.
-  return transaction.selectFrom('users').selectAll().where('authSubject', '=', email).forShare().executeTakeFirstOrThrow()
+  return transaction.selectFrom('users')
+    .selectAll()
+    .where('authSubject', '=', email)
+    .forShare()
+    .executeTakeFirstOrThrow()
 }
 
-/** Issues a token for a verified `email`. The first sign-in creates the account and starts its trial. */
-export async function signInUser (dependencies, email) {
+/**
+ * Issues a token for an `email` that `signInMethod`, 'code' or 'sso', has verified.
+ * The first sign-in creates the account and starts its trial.
+ */
+export async function signInUser (dependencies, email, signInMethod = 'code') {
   const { database, clock } = dependencies
   const { userId, token } = await database.transaction().execute(async (transaction) => {
     const user = await findOrCreateUser(dependencies, transaction, email)
     if (user.disabledAt) throw new ApiError('account_disabled', 'the operator has disabled this account')
-    return { userId: user.id, token: await createToken(transaction, user.id, clock.now()) }
+    return { userId: user.id, token: await createToken(transaction, { userId: user.id, signInMethod }, clock.now()) }
   })
   return { token, user: await getUser(dependencies, userId) }
 }

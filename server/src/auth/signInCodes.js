@@ -8,9 +8,12 @@ function hashCode (keyring, email, code) {
   return keyring.computeKeyedHash('sign-in-code', `${email} ${code}`)
 }
 
+export function generateSignInCode () {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0')
+}
+
 /** Replaces any earlier code of `email`, so that a guess is compared with one code only. */
-export async function createSignInCode ({ database, keyring, clock }, email) {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0')
+export async function saveSignInCode ({ database, keyring, clock }, email, code) {
   const values = {
     codeHash: hashCode(keyring, email, code),
     guessCount: 0,
@@ -20,7 +23,6 @@ export async function createSignInCode ({ database, keyring, clock }, email) {
     .values({ email, ...values })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
     .execute()
-  return code
 }
 
 /** Returns true, once, if `code` is the current code of `email`. */

@@ -30,6 +30,13 @@ export function registerSsoRoutes (app, dependencies, rateLimiters) {
   })
 
   app.post('/auth/sso/verify', {
-    schema: { summary: 'Exchange a sign-on code for a token', body: verifySsoSchema, response: { 200: signInResponseSchema } }
-  }, async ({ body }) => signInUser(dependencies, await redeemSsoCode(dependencies, body)))
+    schema: {
+      summary: 'Exchange a sign-on code for a token',
+      body: verifySsoSchema,
+      response: { 200: signInResponseSchema }
+    }
+  }, async ({ body }) => {
+    const email = await redeemSsoCode(dependencies, body)
+    return signInUser(dependencies, email, 'sso')
+  })
 }

@@ -32,6 +32,17 @@ test('requests from another IP address do not use up the codes of an email', asy
   assert.equal(response.statusCode, 202)
 })
 
+test('requests during an SMTP outage do not use up the codes of an email', async () => {
+  const email = createUniqueEmail()
+  server.smtp.setFailure(451)
+  await repeatCall(5, () => requestCodeFrom('192.0.2.5', email))
+  server.smtp.setFailure(null)
+
+  const response = await requestCodeFrom('192.0.2.5', email)
+
+  assert.equal(response.statusCode, 202)
+})
+
 test('one IP address gets 300 codes', async () => {
   const { codesPerIp } = createAuthRateLimiters(server.dependencies)
   await repeatCall(299, () => codesPerIp.consume('192.0.2.4'))

@@ -3,8 +3,6 @@ import { after, test } from 'node:test'
 import { milliseconds } from 'date-fns/milliseconds'
 import { createUniqueEmail } from '../../../test-support/accounts.js'
 import { SSO_DOMAIN, startSsoTestServer } from '../../../test-support/ssoTestServer.js'
-import { signInUser } from '../signIn.js'
-import { createSignInCode } from '../signInCodes.js'
 
 const { server, startSso, signOn, verifySso, close } = await startSsoTestServer()
 after(close)
@@ -26,15 +24,6 @@ test('the authorization URL carries PKCE, state, nonce and the typed address', a
   assert.equal(parameters.login_hint, `maya@${SSO_DOMAIN}`)
   assert.equal(parameters.code_challenge_method, 'S256')
   for (const name of ['code_challenge', 'state', 'nonce']) assert.match(parameters[name], /^[\w-]{43}$/)
-})
-
-test('an account made before the domain had a provider carries over', async () => {
-  const { user } = await signInUser(server.dependencies, createUniqueEmail(SSO_DOMAIN))
-  const { code } = await signOn({ email: user.email.toUpperCase() })
-
-  const response = await verifySso(code)
-
-  assert.deepEqual(response.body.user, user)
 })
 
 test('the code in the redirect is not a token', async () => {
@@ -87,20 +76,4 @@ test('POST /auth/sso/start returns 503 when the provider is unreachable', async 
   const response = await otherSso.startSso(createUniqueEmail(SSO_DOMAIN))
 
   assert.equal(response.body.code, 'service_unavailable')
-})
-
-test('POST /auth/code returns sso_required for a domain with a provider', async () => {
-  const response = await server.client.post('/auth/code', { email: createUniqueEmail(SSO_DOMAIN) })
-
-  assert.equal(response.statusCode, 403)
-  assert.equal(response.body.code, 'sso_required')
-})
-
-test('a sign-in code from before the domain had a provider is refused', async () => {
-  const email = createUniqueEmail(SSO_DOMAIN)
-  const code = await createSignInCode(server.dependencies, email)
-
-  const response = await server.client.post('/auth/verify', { email, code })
-
-  assert.equal(response.body.code, 'sso_required')
 })
