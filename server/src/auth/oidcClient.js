@@ -4,9 +4,15 @@ export const SSO_CALLBACK_PATH = '/auth/sso/callback'
 
 const PROVIDER_TIMEOUT_S = 10
 
-function discoverProvider ({ issuer, clientId, clientSecret }) {
-  const issuerUrl = new URL(issuer)
-  return openid.discovery(issuerUrl, clientId, undefined, openid.ClientSecretPost(clientSecret), {
+// The method is part of the client's registration, which discovery does not reveal. Basic is the standard's default.
+function createClientAuthentication ({ tokenEndpointAuthMethod, clientSecret }) {
+  if (tokenEndpointAuthMethod === 'client_secret_post') return openid.ClientSecretPost(clientSecret)
+  return openid.ClientSecretBasic(clientSecret)
+}
+
+function discoverProvider (provider) {
+  const issuerUrl = new URL(provider.issuer)
+  return openid.discovery(issuerUrl, provider.clientId, undefined, createClientAuthentication(provider), {
     timeout: PROVIDER_TIMEOUT_S,
     // openid-client requires TLS on every endpoint, unless the operator has configured an http: issuer.
     execute: issuerUrl.protocol === 'http:' ? [openid.allowInsecureRequests] : []
