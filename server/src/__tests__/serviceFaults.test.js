@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict'
 import fs from 'node:fs/promises'
-import { syncBuiltinESMExports } from 'node:module'
 import { after, mock, test } from 'node:test'
 import { createScenario, waitForDelivery } from '../../test-support/deployment.js'
 import { generateThreeSegmentVideo, getReport, hashBytes, listObjectKeys, uploadSegments } from '../../test-support/reports.js'
@@ -25,20 +24,15 @@ async function runWithStoreDown (callback) {
   }
 }
 
-/** Makes each write of a file stop halfway with ENOSPC. */
+/** Makes each writev stop after its first chunk, as it does on a disk that fills up. */
 async function runWithStoreFull (callback) {
-  const { writeFile } = fs
-  mock.method(fs, 'writeFile', async (filePath, bytes, options) => {
-    await writeFile(filePath, bytes.subarray(0, bytes.length / 2), options)
-    throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' })
+  const handle = await fs.open(storageDirectory)
+  await handle.close()
+  const { writev } = handle
+  const shortWrite = mock.method(Object.getPrototypeOf(handle), 'writev', function (chunks) {
+    return writev.call(this, chunks.slice(0, 1))
   })
-  syncBuiltinESMExports()
-  try {
-    return await callback()
-  } finally {
-    mock.restoreAll()
-    syncBuiltinESMExports()
-  }
+  return callback().finally(() => shortWrite.mock.restore())
 }
 
 for (const [fault, runWithFault] of Object.entries({ down: runWithStoreDown, full: runWithStoreFull })) {

@@ -1,6 +1,6 @@
+import { createHash } from 'node:crypto'
 import { sql } from 'kysely'
-import { writeEncryptedObject } from '../storage/encryptedObjects.js'
-import { computeSha256 } from '../storage/hashes.js'
+import { createObjectWriter } from '../storage/encryptedObjects.js'
 import { createObjectSource } from '../storage/objectSource.js'
 
 export function listReportObjects (database, reportId, kind) {
@@ -12,13 +12,34 @@ export function listReportObjects (database, reportId, kind) {
     .execute()
 }
 
-/** Stores `bytes` under the report's data key. Resolves to a report_objects row, which the caller inserts. */
-export async function writeReportObject ({ objectStore, keyring, clock }, report, { kind, index, bytes }) {
-  const [sha256, objectKey] = await Promise.all([
-    computeSha256(bytes),
-    writeEncryptedObject(objectStore, keyring.unwrapKey(report.wrappedDataKey), bytes)
-  ])
-  return { reportId: report.id, kind, index, objectKey, sizeBytes: bytes.length, sha256, createdAt: clock.now() }
+/**
+ * Hashes and encrypts a new object of `report` as it is appended. `finish` stores it, and resolves to
+ * a report_objects row, which the caller inserts.
+ */
+export function createReportObjectWriter ({ objectStore, keyring, clock }, report) {
+  const objectWriter = createObjectWriter(objectStore, keyring.unwrapKey(report.wrappedDataKey))
+  const hash = createHash('sha256')
+  let sizeBytes = 0
+
+  return {
+    getSizeBytes: () => sizeBytes,
+    append (bytes) {
+      objectWriter.append(bytes)
+      hash.update(bytes)
+      sizeBytes += bytes.length
+    },
+    async finish (kind, index) {
+      const objectKey = await objectWriter.finish()
+      const sha256 = hash.digest('hex')
+      return { reportId: report.id, kind, index, objectKey, sizeBytes, sha256, createdAt: clock.now() }
+    }
+  }
+}
+
+export function writeReportObject (dependencies, report, { kind, index, bytes }) {
+  const writer = createReportObjectWriter(dependencies, report)
+  writer.append(bytes)
+  return writer.finish(kind, index)
 }
 
 /** Makes `rows` the report's whole file of `kind`. Retention deletes the objects that lose their row. */

@@ -1,4 +1,4 @@
-import { mkdir, open, readdir, readFile, stat, unlink, writeFile } from 'node:fs/promises'
+import { mkdir, open, readdir, readFile, stat, unlink } from 'node:fs/promises'
 import path from 'node:path'
 
 const SHARD_NAME_LENGTH = 2
@@ -12,20 +12,27 @@ const deleteFile = (filePath) => unlink(filePath).catch(ignoreMissingFile)
 
 async function syncDirectory (directory) {
   const handle = await open(directory)
-  try {
-    await handle.sync()
-  } finally {
-    await handle.close()
-  }
+  await handle.sync().finally(() => handle.close())
 }
 
-async function writeNewFile (filePath, bytes) {
+async function writeChunks (handle, chunks) {
+  const sizeBytes = chunks.reduce((sum, chunk) => sum + chunk.length, 0)
+  const { bytesWritten } = await handle.writev(chunks)
+  // When the disk fills up during the call, writev returns a short count and no error.
+  if (bytesWritten < sizeBytes) throw new Error(`the disk accepted only ${bytesWritten} of ${sizeBytes} bytes`)
+}
+
+async function writeNewFile (filePath, chunks) {
+  const handle = await open(filePath, 'wx', 0o600)
   try {
-    await writeFile(filePath, bytes, { flag: 'wx', mode: 0o600, flush: true })
+    await writeChunks(handle, chunks)
+    await handle.sync()
   } catch (error) {
     // A partial file would keep a full disk full.
-    if (error.code !== 'EEXIST') await deleteFile(filePath)
+    await deleteFile(filePath)
     throw error
+  } finally {
+    await handle.close()
   }
   // A new file survives a power failure only once its directory entry is flushed too.
   await syncDirectory(path.dirname(filePath))
@@ -37,11 +44,11 @@ export async function createDiskStore (rootDirectory) {
   const getObjectPath = (objectKey) => path.join(rootDirectory, objectKey.slice(0, SHARD_NAME_LENGTH), objectKey)
 
   return {
-    async putObject (objectKey, bytes) {
+    async putObject (objectKey, chunks) {
       const objectPath = getObjectPath(objectKey)
       const createdDirectory = await mkdir(path.dirname(objectPath), { recursive: true })
       if (createdDirectory) await syncDirectory(rootDirectory)
-      await writeNewFile(objectPath, bytes)
+      await writeNewFile(objectPath, chunks)
     },
 
     getObject: (objectKey) => readFile(getObjectPath(objectKey)).catch(ignoreMissingFile),

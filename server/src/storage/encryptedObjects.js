@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError } from '@sitereel/contract'
-import { decryptBytes, encryptBytes } from './encryption.js'
+import { createEncryptor, decryptToChunks } from './encryption.js'
 
 export class CorruptObjectError extends ApiError {
   constructor (message, options) {
@@ -9,21 +9,37 @@ export class CorruptObjectError extends ApiError {
   }
 }
 
-/** Resolves to the new object's key once the object is durable. */
-export async function writeEncryptedObject (objectStore, dataKey, bytes) {
+/** Encrypts a new object as it is appended. `finish` stores it, and resolves to its key once it is durable. */
+export function createObjectWriter (objectStore, dataKey) {
   const objectKey = randomUUID()
   // With objectKey as associated data, one object's bytes do not decrypt under another's key.
-  await objectStore.putObject(objectKey, encryptBytes(dataKey, bytes, objectKey))
-  return objectKey
+  const encryptor = createEncryptor(dataKey, objectKey)
+  return {
+    append: encryptor.append,
+    async finish () {
+      await objectStore.putObject(objectKey, encryptor.finish())
+      return objectKey
+    }
+  }
 }
 
-/** Resolves to authenticated plaintext, or throws CorruptObjectError. */
-export async function readEncryptedObject (objectStore, dataKey, objectKey) {
+export function writeEncryptedObject (objectStore, dataKey, bytes) {
+  const writer = createObjectWriter(objectStore, dataKey)
+  writer.append(bytes)
+  return writer.finish()
+}
+
+/** Resolves to the authenticated plaintext as an array of Buffers, or throws CorruptObjectError. */
+export async function readObjectChunks (objectStore, dataKey, objectKey) {
   const encryptedBytes = await objectStore.getObject(objectKey)
   if (encryptedBytes === null) throw new CorruptObjectError(`object ${objectKey} is missing`)
   try {
-    return decryptBytes(dataKey, encryptedBytes, objectKey)
+    return decryptToChunks(dataKey, encryptedBytes, objectKey)
   } catch (error) {
     throw new CorruptObjectError(`object ${objectKey} is altered`, { cause: error })
   }
+}
+
+export async function readEncryptedObject (objectStore, dataKey, objectKey) {
+  return Buffer.concat(await readObjectChunks(objectStore, dataKey, objectKey))
 }

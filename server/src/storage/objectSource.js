@@ -1,6 +1,16 @@
 import { createHash } from 'node:crypto'
 import { Readable } from 'node:stream'
-import { readEncryptedObject } from './encryptedObjects.js'
+import { readObjectChunks } from './encryptedObjects.js'
+
+/** Yields the bytes `start` to `end` of `chunks`. It empties the array, so a viewer holds only unsent chunks. */
+function * consumeRange (chunks, start, end) {
+  let offset = 0
+  while (chunks.length > 0 && offset <= end) {
+    const chunk = chunks.shift()
+    if (offset + chunk.length > start) yield chunk.subarray(Math.max(start - offset, 0), end - offset + 1)
+    offset += chunk.length
+  }
+}
 
 /**
  * A source: random access to the file that `objects` form in order. A read decrypts only the objects that
@@ -14,8 +24,8 @@ export function createObjectSource (objectStore, dataKey, objects) {
     let offset = 0
     for (const object of objects) {
       if (offset <= end && offset + object.sizeBytes > start) {
-        const bytes = await readEncryptedObject(objectStore, dataKey, object.objectKey)
-        yield bytes.subarray(Math.max(start - offset, 0), end - offset + 1)
+        const chunks = await readObjectChunks(objectStore, dataKey, object.objectKey)
+        yield * consumeRange(chunks, start - offset, end - offset)
       }
       offset += object.sizeBytes
     }

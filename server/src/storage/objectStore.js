@@ -14,13 +14,14 @@ function throwStoreUnavailable (cause) {
 }
 
 /**
- * A write-once object store. putObject resolves once the object is durable and rejects an existing key,
- * getObject resolves to null for an absent key, and listObjects yields `{ objectKey, modifiedAt }`.
+ * A write-once object store. putObject takes a Buffer or an array of Buffers, resolves once the object is
+ * durable, and rejects an existing key. getObject resolves to null for an absent key, and listObjects
+ * yields `{ objectKey, modifiedAt }`.
  */
 export async function createObjectStore (storageUrl) {
   const store = await createStoreForUrl(new URL(storageUrl))
   return {
-    putObject: (objectKey, bytes) => store.putObject(objectKey, bytes).catch(throwStoreUnavailable),
+    putObject: (objectKey, bytes) => store.putObject(objectKey, [bytes].flat()).catch(throwStoreUnavailable),
     getObject: (objectKey) => store.getObject(objectKey).catch(throwStoreUnavailable),
     deleteObject: (objectKey) => store.deleteObject(objectKey).catch(throwStoreUnavailable),
     listObjects: store.listObjects

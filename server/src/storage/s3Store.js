@@ -12,8 +12,8 @@ export function createS3Store (bucket) {
   })
 
   return {
-    async putObject (objectKey, bytes) {
-      await client.putObject({ Bucket: bucket, Key: objectKey, Body: bytes, IfNoneMatch: '*' })
+    async putObject (objectKey, chunks) {
+      await client.putObject({ Bucket: bucket, Key: objectKey, Body: Buffer.concat(chunks), IfNoneMatch: '*' })
     },
 
     async getObject (objectKey) {

@@ -5,7 +5,7 @@ import { createValidationError } from '../http/errors.js'
 import { assertSameVideo, hasDigest, toDigestColumns } from '../reports/reportDigest.js'
 import { listReportObjects } from '../reports/reportFiles.js'
 import { runWithLockedReport, updateReportRow } from '../reports/reportQueries.js'
-import { CorruptObjectError, readEncryptedObject } from '../storage/encryptedObjects.js'
+import { CorruptObjectError, readObjectChunks } from '../storage/encryptedObjects.js'
 import { acceptVideo } from './acceptVideo.js'
 
 const READ_CONCURRENCY = 8
@@ -41,17 +41,17 @@ async function hashStoredSegments ({ objectStore, keyring, logger }, report, seg
 
   async function readSegment ({ index, objectKey }) {
     try {
-      return { index, bytes: await readEncryptedObject(objectStore, dataKey, objectKey) }
+      return { index, chunks: await readObjectChunks(objectStore, dataKey, objectKey) }
     } catch (error) {
       if (!(error instanceof CorruptObjectError)) throw error
       logger.error({ err: error, reportId: report.id, index }, 'stored segment is corrupt')
-      return { index, bytes: null }
+      return { index, chunks: null }
     }
   }
 
-  for await (const { index, bytes } of pMapIterable(segments, readSegment, { concurrency: READ_CONCURRENCY })) {
-    if (bytes === null) corruptIndexes.push(index)
-    else fileHash.update(bytes)
+  for await (const { index, chunks } of pMapIterable(segments, readSegment, { concurrency: READ_CONCURRENCY })) {
+    if (chunks === null) corruptIndexes.push(index)
+    else chunks.forEach((chunk) => fileHash.update(chunk))
   }
   return { sha256: fileHash.digest('hex'), corruptIndexes }
 }

@@ -2,23 +2,53 @@ import { createHash } from 'node:crypto'
 import { SEGMENT_SIZE_BYTES_BY_MODE } from '@sitereel/contract'
 import pMap from 'p-map'
 import { hasDigest } from '../reports/reportDigest.js'
+import { createReportObjectWriter } from '../reports/reportFiles.js'
 import { acceptVideo } from './acceptVideo.js'
-import { readSegments } from './readSegments.js'
-import { storeSegment } from './storeSegment.js'
+import { commitSegment } from './storeSegment.js'
 
-// Receiving and hashing the next segments overlaps the flush of earlier ones. It also bounds the memory.
-const WRITE_CONCURRENCY = 6
+// Receiving the next segment overlaps the flush of the earlier ones. An upload holds this many in memory.
+const SEGMENT_CONCURRENCY = 3
+
+async function * readAndHash (bodyStream, hash) {
+  try {
+    for await (const chunk of bodyStream.iterator({ destroyOnReturn: false })) {
+      hash.update(chunk)
+      yield chunk
+    }
+  } finally {
+    // Discards the rest after an error: many clients read the response only once they have sent the whole body.
+    bodyStream.resume()
+  }
+}
+
+/** Yields a filled writer per segment. Encrypting each chunk as it arrives saves copying it into a segment. */
+async function * fillSegmentWriters (dependencies, report, chunks) {
+  const segmentSizeBytes = SEGMENT_SIZE_BYTES_BY_MODE[report.mode]
+  let writer = createReportObjectWriter(dependencies, report)
+  for await (let chunk of chunks) {
+    while (chunk.length > 0) {
+      const freeBytes = segmentSizeBytes - writer.getSizeBytes()
+      writer.append(chunk.subarray(0, freeBytes))
+      chunk = chunk.subarray(freeBytes)
+      if (writer.getSizeBytes() === segmentSizeBytes) {
+        yield writer
+        writer = createReportObjectWriter(dependencies, report)
+      }
+    }
+  }
+  if (writer.getSizeBytes() > 0) yield writer
+}
 
 /** Stores each whole segment of `bodyStream` as it arrives, and completes the upload if the digest is known. */
 export async function storeFile (dependencies, report, bodyStream) {
   const fileHash = createHash('sha256')
-  let sizeBytes = 0
+  const segments = await pMap(
+    fillSegmentWriters(dependencies, report, readAndHash(bodyStream, fileHash)),
+    (writer, index) => commitSegment(dependencies, report, index, writer),
+    { concurrency: SEGMENT_CONCURRENCY }
+  )
+  if (!hasDigest(report)) return
 
-  const segments = await pMap(readSegments(bodyStream, SEGMENT_SIZE_BYTES_BY_MODE[report.mode]), (bytes, index) => {
-    fileHash.update(bytes)
-    sizeBytes += bytes.length
-    return storeSegment(dependencies, report, index, bytes)
-  }, { concurrency: WRITE_CONCURRENCY })
-
-  if (hasDigest(report)) await acceptVideo(dependencies, report, { sizeBytes, sha256: fileHash.digest('hex'), segments })
+  const sizeBytes = segments.reduce((sum, segment) => sum + segment.sizeBytes, 0)
+  await acceptVideo(dependencies, report, { sizeBytes, sha256: fileHash.digest('hex'), segments })
 }

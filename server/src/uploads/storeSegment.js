@@ -1,7 +1,7 @@
 import { ApiError, MAX_VIDEO_BYTES, SEGMENT_SIZE_BYTES_BY_MODE } from '@sitereel/contract'
 import { sql } from 'kysely'
 import { isImmutabilityViolation } from '../database/databaseErrors.js'
-import { writeReportObject } from '../reports/reportFiles.js'
+import { createReportObjectWriter } from '../reports/reportFiles.js'
 import { createNotFoundError } from '../reports/reportQueries.js'
 
 export function assertVideoSize (sizeBytes) {
@@ -31,10 +31,10 @@ async function upsertSegmentRow (database, report, { index, objectKey, sizeBytes
   if (numAffectedRows === 0n) throw createNotFoundError(report.id)
 }
 
-/** Resolves to the segment's row once the segment is durable. It replaces an earlier one at `index`. */
-export async function storeSegment (dependencies, report, index, bytes) {
-  assertSegmentSize(index, bytes.length, SEGMENT_SIZE_BYTES_BY_MODE[report.mode])
-  const segment = await writeReportObject(dependencies, report, { kind: 'original', index, bytes })
+/** Stores what `writer` holds as segment `index`, replacing an earlier one. Resolves to its row once it is durable. */
+export async function commitSegment (dependencies, report, index, writer) {
+  assertSegmentSize(index, writer.getSizeBytes(), SEGMENT_SIZE_BYTES_BY_MODE[report.mode])
+  const segment = await writer.finish('original', index)
   try {
     await upsertSegmentRow(dependencies.database, report, segment)
     return segment
@@ -44,4 +44,10 @@ export async function storeSegment (dependencies, report, index, bytes) {
     if (isRefused) await dependencies.objectStore.deleteObject(segment.objectKey)
     throw error
   }
+}
+
+export function storeSegment (dependencies, report, index, bytes) {
+  const writer = createReportObjectWriter(dependencies, report)
+  writer.append(bytes)
+  return commitSegment(dependencies, report, index, writer)
 }

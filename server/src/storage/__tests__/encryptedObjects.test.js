@@ -9,7 +9,7 @@ const ALTERED_ERROR = { name: 'CorruptObjectError', message: /is altered$/ }
 
 const objects = new Map()
 const store = {
-  putObject: async (objectKey, bytes) => objects.set(objectKey, bytes),
+  putObject: async (objectKey, chunks) => objects.set(objectKey, Buffer.concat(chunks)),
   getObject: async (objectKey) => objects.get(objectKey) ?? null
 }
 
