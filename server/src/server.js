@@ -1,8 +1,9 @@
 import { buildApp } from './app.js'
 import { rethrowWithVariable } from './config.js'
 import { closeDependencies, createDependencies } from './dependencies.js'
-import { featureJobs } from './featureJobs.js'
+import { featureJobs, jobGroups } from './featureJobs.js'
 import { drainRequests } from './http/drainRequests.js'
+import { requeueStalledJobs } from './jobs/requeueStalledJobs.js'
 import { startWorker } from './jobs/worker.js'
 
 /**
@@ -11,14 +12,15 @@ import { startWorker } from './jobs/worker.js'
  */
 export async function startServer (config, { overrides, plugins } = {}) {
   const dependencies = await createDependencies(config, overrides)
-  const worker = await startWorker(dependencies, featureJobs)
+  await requeueStalledJobs(dependencies, featureJobs)
+  const workers = await Promise.all(jobGroups.map((jobs) => startWorker(dependencies, jobs)))
   const app = buildApp(dependencies, plugins)
   await app.listen({ host: config.host, port: config.port }).catch(rethrowWithVariable('HOST and PORT'))
 
   async function close () {
-    await Promise.all([drainRequests(app), worker.stop()])
+    await Promise.all([drainRequests(app), ...workers.map((worker) => worker.stop())])
     await closeDependencies(dependencies)
   }
 
-  return { app, dependencies, close, workerStopped: worker.promise }
+  return { app, dependencies, close, workerStopped: Promise.race(workers.map(({ promise }) => promise)) }
 }

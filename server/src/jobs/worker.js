@@ -1,10 +1,9 @@
 import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker'
 import { runUnlessLocked } from '../database/advisoryLocks.js'
 import { getJobKey } from './enqueueJob.js'
-import { requeueStalledJobs } from './requeueStalledJobs.js'
 
-// Each running job holds one of lockPool's 10 connections.
-const JOB_CONCURRENCY = 8
+// Per worker. Each running job holds one of lockPool's connections.
+const JOB_CONCURRENCY = 4
 const PINO_LEVEL_BY_WORKER_LEVEL = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' }
 
 export function getWorkerOptions ({ pool, logger }) {
@@ -42,16 +41,8 @@ function waitForFirstPoll ({ events }) {
  * Resolves to graphile-worker's runner. A job is `{ name, run(dependencies, payload) }`, optionally with
  * a `cron` pattern, or with `findDueIds(dependencies)` for the ids of the rows that still need it.
  */
-export async function startWorker (dependencies, featureJobs) {
-  const requeueJob = {
-    name: 'requeueStalledJobs',
-    cron: '* * * * *',
-    run: () => requeueStalledJobs(dependencies, featureJobs)
-  }
-  const jobs = [...featureJobs, requeueJob]
+export async function startWorker (dependencies, jobs) {
   const cronItems = jobs.filter(({ cron }) => cron).map(({ name, cron }) => ({ task: name, match: cron }))
-
-  await requeueJob.run()
   const runner = await run({
     ...getWorkerOptions(dependencies),
     concurrency: JOB_CONCURRENCY,
