@@ -23,7 +23,7 @@ const TITLE_AND_MESSAGE_BY_CODE = {
   sso_not_configured: ['Company sign-on isn’t set up for this email', 'Check it, or get a code instead.'],
   sso_failed: ['Company sign-on didn’t finish', 'Try again, or ask your IT team for access.'],
   sso_cancelled: ['Sign-on was cancelled', 'You haven’t been signed in.'],
-  sso_expired: ['This sign-on has timed out', 'Start again to get a new one.'],
+  sso_expired: ['Sign-on timed out', 'Try again to start a new one.'],
   sso_foreign_domain: ['That account isn’t from your company', 'Sign in with your work account.'],
   sso_unverified_email: ['Your work email isn’t verified', 'Ask your IT team to verify it, then try again.'],
 

@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { radii, spacing, useStyles } from '../../theme/index.js'
+import { radii, useStyles } from '../../theme/index.js'
 
 export function Divider ({ style }) {
   const styles = useStyles(createStyles)
@@ -22,9 +22,9 @@ export function CardSegment ({ isFirst, isLast, style, ...viewProps }) {
   return <View style={[styles.segment, isFirst && styles.first, isLast && styles.last, style]} {...viewProps} />
 }
 
-export function Card ({ isPadded, hasDividers, style, children, ...viewProps }) {
+export function Card ({ hasDividers, children, ...viewProps }) {
   return (
-    <CardSegment isFirst isLast style={[isPadded && { padding: spacing.lg }, style]} {...viewProps}>
+    <CardSegment isFirst isLast {...viewProps}>
       {hasDividers ? insertDividers(children) : children}
     </CardSegment>
   )

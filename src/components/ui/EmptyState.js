@@ -25,7 +25,7 @@ export function EmptyState ({ icon, tone, title, message, style, children }) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md },
   card: { gap: spacing.xl, marginHorizontal: spacing.sm, padding: spacing.xxl, paddingTop: spacing.xxxl },
-  compactCard: { gap: spacing.md, padding: spacing.lg },
+  compactCard: { gap: spacing.lg, padding: spacing.lg },
   disc: { alignSelf: 'center' },
   text: { gap: spacing.sm },
   buttons: { gap: spacing.buttonGap }

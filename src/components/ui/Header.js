@@ -10,10 +10,10 @@ const LEADING_BUTTON_PROPS = {
 }
 const TITLE_COLOR_BY_VARIANT = { muted: 'text', media: 'onMedia', brand: 'onBrand' }
 
-export function Header ({ title, leading = 'back', trailing, variant = 'muted', onLeadingPress = navigateBack }) {
+export function Header ({ title, leading = 'back', trailing, variant = 'muted' }) {
   return (
     <View style={styles.header}>
-      <IconButton {...LEADING_BUTTON_PROPS[leading]} variant={variant} onPress={onLeadingPress} />
+      <IconButton {...LEADING_BUTTON_PROPS[leading]} variant={variant} onPress={navigateBack} />
       {title && (
         <Text role='heading' variant='headline' color={TITLE_COLOR_BY_VARIANT[variant]} style={styles.title}>
           {title}

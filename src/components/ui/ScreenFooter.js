@@ -10,7 +10,7 @@ export function useFooterPadding () {
 }
 
 /** Holds a screen's buttons above the home indicator and the keyboard. On a tab, the tab bar takes the inset. */
-export function ScreenFooter ({ isTab, color = 'background', onLayout, children }) {
+export function ScreenFooter ({ isTab, onLayout, children }) {
   const { colors } = useTheme()
   const footerPadding = useFooterPadding()
   const paddingBottom = isTab ? spacing.md : footerPadding
@@ -20,7 +20,7 @@ export function ScreenFooter ({ isTab, color = 'background', onLayout, children 
       enabled={!isTab}
       offset={{ opened: paddingBottom - spacing.md }}
       onLayout={onLayout}
-      style={[styles.footer, { paddingBottom, backgroundColor: colors[color] }]}
+      style={[styles.footer, { paddingBottom, backgroundColor: colors.background }]}
     >
       {children}
     </KeyboardStickyView>

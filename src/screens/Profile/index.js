@@ -18,7 +18,7 @@ export function ProfileScreen () {
       header={<Header title='Profile and branding' />}
       footer={<Button label='Save profile' isLoading={form.isSaving} onPress={form.handleSave} />}
     >
-      <Text color='textSecondary'>Recipients see this on new reports. Reports you’ve already sent don’t change.</Text>
+      <Text color='textSecondary'>Recipients see this on new reports. Sent reports don’t change.</Text>
       <ProfileFields form={form} />
       <DiscardChangesSheet {...discardSheetProps} />
     </Screen>

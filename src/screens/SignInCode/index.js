@@ -19,7 +19,7 @@ function VerificationStatus ({ isPending, error }) {
     <View aria-live='polite' style={styles.status}>
       {isPending && <Spinner />}
       <Text variant='subhead' color='textSecondary' style={styles.statusText}>
-        {isPending ? 'Checking your code…' : `It works for ${SIGN_IN_CODE_TTL_MINUTES} minutes. Not there? Check spam.`}
+        {isPending ? 'Checking your code…' : `It works for ${SIGN_IN_CODE_TTL_MINUTES} minutes. Check spam too.`}
       </Text>
     </View>
   )

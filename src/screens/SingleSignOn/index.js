@@ -45,7 +45,7 @@ export function SingleSignOnScreen () {
       {!isShortWindow && <IconDisc icon='business' size={72} style={styles.disc} />}
       <ScreenIntro title='Company sign-on'>
         {isRequired
-          ? 'Your company signs you in on its own page, so there’s no code. Continue to open it.'
+          ? 'Your company signs you in on its own page, so you don’t need a code.'
           : 'Enter your work email and we’ll open your company’s sign-in page.'}
       </ScreenIntro>
       <FormEmailField

@@ -19,7 +19,7 @@ function findCountryCode (phoneNumber, currentCountryCode) {
 /** Moves a typed calling code into `countryCode` and groups the digits, unless that would change the number. */
 export function formatEntry (entry) {
   const phoneNumber = parsePhoneNumberFromString(entry.text, entry.countryCode)
-  if (!phoneNumber) return entry
+  if (!phoneNumber?.isPossible()) return entry
 
   const formattedEntry = {
     text: phoneNumber.formatInternational().replace(`+${phoneNumber.countryCallingCode}`, '').trim(),

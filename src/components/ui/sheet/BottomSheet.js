@@ -1,10 +1,25 @@
 import { StyleSheet, View } from 'react-native'
-import { spacing, ThemeProvider } from '../../../theme/index.js'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { spacing, ThemeProvider, useIsShortWindow } from '../../../theme/index.js'
 import { IconButton } from '../IconButton.js'
 import { Text } from '../Text.js'
 import { SheetModal } from './SheetModal.js'
 import { SheetScrollView } from './SheetScrollView.js'
 import { useSheetPresentation } from './useSheetPresentation.js'
+
+function SheetHeader ({ title, onClose }) {
+  const isShortWindow = useIsShortWindow()
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
+  // In a short window, the space above the keyboard fits only the content and the footer.
+  if (isShortWindow && isKeyboardVisible) return null
+
+  return (
+    <View style={styles.header}>
+      <Text role='heading' variant='title2' style={styles.fill}>{title}</Text>
+      <IconButton icon='close' accessibilityLabel='Close' onPress={onClose} />
+    </View>
+  )
+}
 
 /**
  * With `hasList` the sheet has a fixed height and its children do their own scrolling.
@@ -17,12 +32,7 @@ export function BottomSheet ({ isOpen, onClose, title, label = title, hasList, f
   return (
     <ThemeProvider>
       <SheetModal label={label} isOpen={isOpen} isTall={hasList} onClose={onClose}>
-        {title && (
-          <View style={styles.header}>
-            <Text role='heading' variant='title2' style={styles.fill}>{title}</Text>
-            <IconButton icon='close' accessibilityLabel='Close' onPress={onClose} />
-          </View>
-        )}
+        {title && <SheetHeader title={title} onClose={onClose} />}
         {hasList
           ? <View style={[styles.content, styles.fill]}>{children}</View>
           : <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>}

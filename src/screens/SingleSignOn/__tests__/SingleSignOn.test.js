@@ -88,7 +88,7 @@ test.each([
   ['error=sso_cancelled', 'Sign-on was cancelled'],
   ['error=sso_foreign_domain', 'That account isn’t from your company'],
   ['error=sso_unverified_email', 'Your work email isn’t verified'],
-  ['code=spent', 'This sign-on has timed out']
+  ['code=spent', 'Sign-on timed out']
 ])('a redirect with %s shows "%s"', async (query, expectedTitle) => {
   await openSingleSignOn()
   fakeWebBrowser.onAuthSession = async () => ({ type: 'success', url: `sitereel://sso?${query}` })
