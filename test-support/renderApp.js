@@ -11,8 +11,10 @@ import { runBackgroundUpload } from '../src/session/runBackgroundUpload.js'
 import { startFakeServer } from './fakeServer/index.js'
 
 const ROUTE_DIRECTORY = './app'
+const LAZY_COMPONENT_NAMES = ['Animated', 'FlatList', 'Modal', 'SectionList', 'StatusBar', 'Switch', 'TextInput']
 
-// With a cold cache Babel needs minutes for the routes. Loaded here, they do not count against a test's timeout.
+// With a cold cache Babel needs minutes for these modules. Loaded here, they do not count against a test's timeout.
+for (const name of LAZY_COMPONENT_NAMES) Reflect.get(require('react-native'), name)
 const routeContext = getMockContext(ROUTE_DIRECTORY)
 for (const routePath of routeContext.keys()) routeContext(routePath)
 

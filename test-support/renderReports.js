@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 import { File, Paths } from 'expo-file-system'
 import { createQueueStore } from '../src/database/index.js'
 import { openAppDatabase } from '../src/session/appDatabase.js'
@@ -72,4 +73,13 @@ export async function renderSentReport (route, fields, arrange) {
   const id = randomUUID()
   const app = await renderAppWithReports({ url: `/${route}/${id}`, sent: [{ id, ...fields }], arrange })
   return { ...app, report: app.reports[0] }
+}
+
+/** Finds `text` in the Reports list, and not in the upload banner below it. */
+export function findListText (text) {
+  return within(screen.getByTestId('report-list')).findByText(text)
+}
+
+export async function pressReportRow (jobName) {
+  await fireEvent.press(await findListText(jobName))
 }
