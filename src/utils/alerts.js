@@ -8,7 +8,12 @@ export function countAlerts (alerts, state) {
   return alerts.filter((alert) => alert.state === state).length
 }
 
-/** Returns `{ recipientId, name, alerts }` for each recipient. The order is by name, so a resend moves no row. */
+function compareGroups (first, second) {
+  const failureDifference = countAlerts(second.alerts, 'failed') - countAlerts(first.alerts, 'failed')
+  return failureDifference || first.name.localeCompare(second.name)
+}
+
+/** Returns `{ recipientId, name, alerts }` for each recipient: those with a failed alert first, then by name. */
 export function groupAlertsByRecipient (alerts) {
   const namesByRecipientId = new Map(alerts.map(({ recipientId, recipientName }) => [recipientId, recipientName]))
   const sortedAlerts = [...alerts].sort((first, second) => first.channel.localeCompare(second.channel))
@@ -18,5 +23,5 @@ export function groupAlertsByRecipient (alerts) {
       name,
       alerts: sortedAlerts.filter((alert) => alert.recipientId === recipientId)
     }))
-    .sort((first, second) => first.name.localeCompare(second.name))
+    .sort(compareGroups)
 }

@@ -4,12 +4,13 @@ import { useSession } from '../../hooks/useSession.js'
 import { isOnlineAtom, isServerReachableAtom } from '../../state.js'
 import { Notice } from '../ui/index.js'
 
-/** Renders nothing while the server is reachable. `message` says what the screen shows meanwhile. */
-export function RetryBanner ({ message, style }) {
+/** Shows while the server is unreachable or the screen's own `error` is a 5xx. `message` says what shows instead. */
+export function RetryBanner ({ message, error, style }) {
   const isOnline = useAtomValue(isOnlineAtom)
   const isServerReachable = useAtomValue(isServerReachableAtom)
   const { mutate: retry, isPending } = useMutation({ mutationFn: useSession().synchronize })
-  if (isOnline && isServerReachable) return null
+  const isServerFailing = error?.statusCode >= 500
+  if (isOnline && isServerReachable && !isServerFailing) return null
 
   return (
     <Notice

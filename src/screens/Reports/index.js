@@ -1,10 +1,9 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { LoadFailure } from '../../components/reports/LoadFailure.js'
 import { RetryBanner } from '../../components/RetryBanner/index.js'
 import { Button, EmptyState, NoSearchResults, Screen, ScreenTitle, SearchField } from '../../components/ui/index.js'
-import { spacing } from '../../theme/index.js'
 import { ReportList } from './components/ReportList.js'
 import { ReportListSkeleton } from './components/ReportListSkeleton.js'
 import { useReportList } from './useReportList.js'
@@ -34,14 +33,17 @@ export function ReportsScreen () {
   const hasRows = unsentItems.length + sentReports.length > 0
   const isSearchVisible = hasRows || search !== '' || query.isPending
   const isLoadFailureVisible = query.isLoadingError && !isSearchVisible
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {!isLoadFailureVisible && <RetryBanner message='Showing saved reports.' error={query.error} />}
+      {isSearchVisible && <SearchField value={search} onChangeText={setSearch} placeholder='Search by job name' />}
+    </View>
+  )
 
   return (
     <Screen isTab isScrollable={false} header={<ScreenTitle title='Reports' />}>
-      {!isLoadFailureVisible && <RetryBanner message='Showing saved reports.' style={styles.banner} />}
-      {isSearchVisible && (
-        <SearchField value={search} onChangeText={setSearch} placeholder='Search by job name' style={styles.search} />
-      )}
       <ReportList
+        header={listHeader}
         query={query}
         unsentItems={unsentItems}
         sentReports={sentReports}
@@ -52,6 +54,5 @@ export function ReportsScreen () {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.gutter, marginBottom: 10 },
-  search: { marginHorizontal: spacing.gutter }
+  listHeader: { gap: 10 }
 })

@@ -18,7 +18,7 @@ function useReportsQuery (search, isEnabled) {
     getNextPageParam: (page) => page.nextCursor,
     select: flattenReportPages,
     enabled: isEnabled,
-    meta: { isPersisted: search === '' }
+    ...(search === '' ? { meta: { isPersisted: true } } : { gcTime: 0 })
   })
 }
 

@@ -14,5 +14,5 @@ export const PRESENTATION_BY_STATUS = {
   },
   backoff: { title: 'Saved – will try again', tone: 'warning', icon: 'time', playHaptic: playWarningHaptic },
   failed: { title: 'Couldn’t send', tone: 'danger', icon: 'alert-circle', playHaptic: playErrorHaptic },
-  published: { title: 'Report sent', tone: 'success', icon: 'checkmark', playHaptic: playSuccessHaptic }
+  published: { title: 'Report sent', tone: 'success', playHaptic: playSuccessHaptic }
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { fakeNetwork } from '../../../../test-support/expo/network.js'
 import { fakeSharing } from '../../../../test-support/expo/sharing.js'
 import { pressButton, pressSheetButton, waitForPathname } from '../../../../test-support/interactions.js'
-import { FAILED_FIELDS, renderAppWithReports, renderUnsentReport } from '../../../../test-support/renderReports.js'
+import { FAILED_FIELDS, pressReportRow, renderAppWithReports, renderUnsentReport } from '../../../../test-support/renderReports.js'
 
 test('plays the video from the phone', async () => {
   const { item } = await renderUnsentReport('draft', FAILED_FIELDS)
@@ -65,7 +65,7 @@ test('Keep draft leaves the video on the phone', async () => {
 
 test('a confirmed Delete draft removes the video and returns to Reports', async () => {
   const { items } = await renderAppWithReports({ url: '/reports', unsent: [FAILED_FIELDS] })
-  await pressButton(/^Mill Lane/)
+  await pressReportRow('Mill Lane')
   await pressButton('Delete draft')
 
   await pressSheetButton('Delete draft')
@@ -81,7 +81,7 @@ test('Delete draft says so when the server has already accepted the report', asy
 
   await pressSheetButton('Delete draft')
 
-  expect(await screen.findByText('This report was already sent')).toBeOnTheScreen()
+  expect(await screen.findByText('Already sent')).toBeOnTheScreen()
 })
 
 test('a draft that publishes while it is open leads to its report', async () => {

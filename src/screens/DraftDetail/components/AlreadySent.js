@@ -10,10 +10,10 @@ export function AlreadySent ({ reportId }) {
   return (
     <Screen header={<Header title='Report' />}>
       <EmptyState
-        icon='checkmark'
+        icon='checkmark-circle'
         tone='success'
-        title='This report was already sent'
-        message='Its video reached the server, so it can’t be changed or deleted.'
+        title='Already sent'
+        message='This report has reached the server, so it can’t be changed or deleted.'
       >
         <Button label='View report' onPress={() => router.replace(`/report/${reportId}`)} />
       </EmptyState>

@@ -36,5 +36,5 @@ export function DraftMetadata ({ item }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 10 },
-  value: { flex: 1 }
+  value: { flex: 1, minWidth: 0 }
 })

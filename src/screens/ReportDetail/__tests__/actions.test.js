@@ -3,7 +3,7 @@ import { Share } from 'react-native'
 import { fakeClipboard } from '../../../../test-support/expo/clipboard.js'
 import { faults } from '../../../../test-support/fakeServer/index.js'
 import { pressButton } from '../../../../test-support/interactions.js'
-import { renderAppWithReports, renderSentReport } from '../../../../test-support/renderReports.js'
+import { pressReportRow, renderAppWithReports, renderSentReport } from '../../../../test-support/renderReports.js'
 
 const FAILED_TEXT = { textAlert: { state: 'failed', error: 'address_rejected' } }
 
@@ -11,7 +11,7 @@ test('Copy link works from the saved list when the server is unreachable', async
   const { server, reports } = await renderAppWithReports({ url: '/reports', sent: [{}] })
   await screen.findByText('Mill Lane')
   server.addFault('*', faults.dropRequest())
-  await pressButton(/^Mill Lane/)
+  await pressReportRow('Mill Lane')
 
   await pressButton('Copy link')
 
@@ -36,7 +36,7 @@ test('the delivery row counts sent and failed alerts', async () => {
 test('the delivery sheet gives the address and the reason of a failed alert', async () => {
   await renderSentReport('report', FAILED_TEXT)
 
-  await pressButton(/^Delivery/)
+  await pressButton(/Delivery/)
 
   expect(await screen.findByText('+44 7700 900318')).toBeOnTheScreen()
   expect(screen.getByText('The text couldn’t be sent to this number.')).toBeOnTheScreen()
@@ -45,7 +45,7 @@ test('the delivery sheet gives the address and the reason of a failed alert', as
 test('the delivery sheet says when the report was first viewed', async () => {
   await renderSentReport('report', { firstViewedAt: new Date('2026-06-15T09:58').toISOString() })
 
-  await pressButton(/^Delivery/)
+  await pressButton(/Delivery/)
 
   expect(await screen.findByText('First opened 15 Jun at 09:58.')).toBeOnTheScreen()
 })
@@ -77,7 +77,7 @@ test('Send to more people alerts only the chosen recipients', async () => {
   const { server, account } = await renderSentReport('report', {}, ({ server, account }) => {
     server.addRecipient(account.id, { name: 'Dan Whitlock' })
   })
-  await pressButton(/^Delivery/)
+  await pressButton(/Delivery/)
   await pressButton('Send to more people')
 
   await fireEvent.press(await screen.findByRole('checkbox', { name: /Dan Whitlock/ }))

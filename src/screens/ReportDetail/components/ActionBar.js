@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { RecipientPicker } from '../../../components/RecipientPicker/index.js'
 import { Button, ButtonRow, useFooterPadding } from '../../../components/ui/index.js'
 import { useResendAlerts } from '../../../hooks/useResendAlerts.js'
@@ -10,10 +10,13 @@ import { DeliverySheet } from './DeliverySheet.js'
 import { ResendSheet } from './ResendSheet.js'
 
 const NO_IDS = []
+// In a narrower window the labels would wrap beside their icons.
+const MIN_WIDTH_FOR_ICONS = 375
 
 export function ActionBar ({ report, isStale }) {
   const styles = useStyles(createStyles)
   const paddingBottom = useFooterPadding()
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
   const [sheetName, setSheetName] = useState(null)
   const { mutate: resendAlerts, isPending: isResending } = useResendAlerts(report.id)
   const alerts = report.alerts ?? []
@@ -31,17 +34,17 @@ export function ActionBar ({ report, isStale }) {
 
   return (
     <View style={[styles.bar, { paddingBottom }]}>
-      <DeliveryRow report={report} isStale={isStale} onPress={() => setSheetName('delivery')} />
+      <DeliveryRow report={report} isStale={isStale} hasIcon={hasIcons} onPress={() => setSheetName('delivery')} />
       <ButtonRow>
         <Button
           label='Resend alerts'
-          icon='refresh'
+          icon={hasIcons && 'refresh'}
           variant='secondary'
           isLoading={isResending}
           isDisabled={alerts.length === 0}
           onPress={() => setSheetName('resend')}
         />
-        <Button label='Copy link' icon='copy-outline' onPress={() => copyReportLink(report)} />
+        <Button label='Copy link' icon={hasIcons && 'copy-outline'} onPress={() => copyReportLink(report)} />
       </ButtonRow>
       <DeliverySheet
         isOpen={sheetName === 'delivery'}

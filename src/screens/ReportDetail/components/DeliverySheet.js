@@ -1,10 +1,8 @@
 import { NoAlertsNotice } from '../../../components/reports/NoAlertsNotice.js'
 import { BottomSheet, Button, Notice } from '../../../components/ui/index.js'
-import { countAlerts, groupAlertsByRecipient } from '../../../utils/alerts.js'
+import { groupAlertsByRecipient } from '../../../utils/alerts.js'
 import { formatShortDate, formatTime } from '../../../utils/formatDates.js'
 import { RecipientDeliveryCard } from './RecipientDeliveryCard.js'
-
-const compareFailuresFirst = (first, second) => countAlerts(second.alerts, 'failed') - countAlerts(first.alerts, 'failed')
 
 function ViewNotice ({ firstViewedAt }) {
   if (!firstViewedAt) {
@@ -26,7 +24,7 @@ export function DeliverySheet ({ isOpen, alerts, firstViewedAt, onResend, onAddR
     <BottomSheet isOpen={isOpen} onClose={onClose} title='Delivery' footer={footer}>
       <ViewNotice firstViewedAt={firstViewedAt} />
       {alerts.length === 0 && <NoAlertsNotice />}
-      {groupAlertsByRecipient(alerts).sort(compareFailuresFirst).map((group) => (
+      {groupAlertsByRecipient(alerts).map((group) => (
         <RecipientDeliveryCard key={group.recipientId} name={group.name} alerts={group.alerts} />
       ))}
     </BottomSheet>

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP },
   channelIcon: { width: AVATAR_SIZE, textAlign: 'center' },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   reason: { paddingLeft: AVATAR_SIZE + COLUMN_GAP, paddingTop: spacing.xs }
 })

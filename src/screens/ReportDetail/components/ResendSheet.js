@@ -6,6 +6,7 @@ import { formatNameList } from '../../../utils/formatNames.js'
 export function ResendSheet ({ isOpen, alerts, onResend, onClose }) {
   const failedCount = countAlerts(alerts, 'failed')
   const isPartlyFailed = failedCount > 0 && failedCount < alerts.length
+  const names = formatNameList(groupAlertsByRecipient(alerts))
   const footer = (
     <>
       {isPartlyFailed && (
@@ -26,7 +27,7 @@ export function ResendSheet ({ isOpen, alerts, onResend, onClose }) {
       icon='paper-plane'
       tone='accent'
       title='Resend alerts?'
-      message={`They go to the details you now have for ${formatNameList(groupAlertsByRecipient(alerts))}.`}
+      message={`Alerts use the latest contact details you have saved for ${names}.`}
       footer={footer}
     />
   )

@@ -10,6 +10,8 @@ const renderReports = (options) => renderAppWithReports({ url: '/reports', ...op
 
 const dropRequests = ({ server }) => server.addFault('*', faults.dropRequest())
 
+const pullToRefresh = () => act(() => screen.getByTestId('report-list').props.refreshControl.props.onRefresh())
+
 async function renderFirstPage () {
   const app = await renderReports({ sent: TWO_PAGES_OF_REPORTS })
   await screen.findAllByText('Mill Lane')
@@ -73,9 +75,19 @@ test('pulling the list down loads new reports', async () => {
   await screen.findByText(EMPTY_TITLE)
   server.addReport(account.id, { jobName: 'Elm House' })
 
-  await act(() => screen.getByTestId('report-list').props.refreshControl.props.onRefresh())
+  await pullToRefresh()
 
   expect(await screen.findByText('Elm House')).toBeOnTheScreen()
+})
+
+test('a refresh that gets a server error shows the retry banner', async () => {
+  const { server } = await renderReports({ sent: [{}] })
+  await screen.findByText('Mill Lane')
+  server.addFault('GET /reports', faults.respondWithError('service_unavailable'))
+
+  await pullToRefresh()
+
+  expect(await screen.findByText('Showing saved reports.')).toBeOnTheScreen()
 })
 
 test('renders only the first rows of a page', async () => {

@@ -4,8 +4,12 @@ import { videoFiles } from '../../../adapters/videoFiles.js'
 import * as reportListModule from '../components/ReportList.js'
 import * as reportRowModule from '../components/ReportRow.js'
 
+function stallUntilAborted (path, { signal }) {
+  return new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)))
+}
+
 test('a progress event renders neither the list nor a row again', async () => {
-  const uploadSpy = jest.spyOn(videoFiles, 'uploadFile').mockReturnValue(new Promise(() => {}))
+  const uploadSpy = jest.spyOn(videoFiles, 'uploadFile').mockImplementation(stallUntilAborted)
   const renderSpies = [jest.spyOn(reportListModule, 'ReportList'), jest.spyOn(reportRowModule, 'ReportRow')]
   const getRenderCounts = () => renderSpies.map((spy) => spy.mock.calls.length)
   await renderAppWithReports({ url: '/reports', unsent: [{}], sent: [{ jobName: 'Elm House' }] })

@@ -1,12 +1,10 @@
-import { screen, within } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { fakeNetwork } from '../../../../test-support/expo/network.js'
 import { faults } from '../../../../test-support/fakeServer/index.js'
 import { openTab, pressButton, waitForPathname } from '../../../../test-support/interactions.js'
-import { FAILED_FIELDS, renderAppWithReports } from '../../../../test-support/renderReports.js'
+import { FAILED_FIELDS, findListText, pressReportRow, renderAppWithReports } from '../../../../test-support/renderReports.js'
 
 const renderReports = (options) => renderAppWithReports({ url: '/reports', ...options })
-
-const findRow = async () => within(await screen.findByRole('button', { name: /^Mill Lane/ }))
 
 test('lists unsent reports first, then sent reports newest first', async () => {
   await renderReports({
@@ -31,7 +29,7 @@ test.each([
 ])('a sent row shows "%s" for %j', async (expected, fields) => {
   await renderReports({ sent: [fields] })
 
-  expect((await findRow()).getByText(expected)).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: new RegExp(`Mill Lane.*${expected}`) })).toBeOnTheScreen()
 })
 
 test('a report without a job name is titled "Video report"', async () => {
@@ -54,7 +52,7 @@ test('offline, a queued row says that it waits for a signal', async () => {
 
   await renderReports({ unsent: [{}] })
 
-  expect((await findRow()).getByText('Waiting for signal')).toBeOnTheScreen()
+  expect(await findListText('Waiting for signal')).toBeOnTheScreen()
 })
 
 test('a processing report is listed once, although the server lists it too', async () => {
@@ -90,7 +88,7 @@ test('a report stays listed between its publication and the next list response',
 test('a sent row opens Report detail', async () => {
   const { reports } = await renderReports({ sent: [{}] })
 
-  await pressButton(/^Mill Lane/)
+  await pressReportRow('Mill Lane')
 
   await waitForPathname(`/report/${reports[0].id}`)
 })
@@ -98,7 +96,7 @@ test('a sent row opens Report detail', async () => {
 test('a failed row opens Draft detail', async () => {
   const { items } = await renderReports({ unsent: [FAILED_FIELDS] })
 
-  await pressButton(/^Mill Lane/)
+  await pressReportRow('Mill Lane')
 
   await waitForPathname(`/draft/${items[0].reportId}`)
 })

@@ -15,7 +15,7 @@ function renderRow ({ item, index, section: { Row, data } }) {
   return <Row item={item} isFirst={index === 0} isLast={index === data.length - 1} />
 }
 
-export function ReportList ({ query, unsentItems, sentReports, emptyContent }) {
+export function ReportList ({ query, unsentItems, sentReports, header, emptyContent }) {
   const { colors } = useTheme()
   const { mutate: refresh, isPending: isRefreshing } = useMutation({ mutationFn: useSession().synchronize })
   const sections = [
@@ -33,9 +33,11 @@ export function ReportList ({ query, unsentItems, sentReports, emptyContent }) {
       renderItem={renderRow}
       renderSectionHeader={renderSectionHeader}
       stickySectionHeadersEnabled={false}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       ListFooterComponent={hasRows ? <PagingFooter query={query} /> : null}
       onEndReached={canLoadNextPage ? () => query.fetchNextPage() : null}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
       contentContainerStyle={styles.content}

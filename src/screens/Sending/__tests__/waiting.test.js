@@ -9,7 +9,8 @@ describe('offline', () => {
   async function openSendingWithFakeTimers () {
     fakeNetwork.setConnected(false)
     const app = await renderAppWithReports({ url: '/account', unsent: [{}] })
-    jest.useFakeTimers()
+    // StatusBar clears its immediate later, and a fake one passed to the real clearImmediate stalls Node's queue.
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'clearImmediate'] })
     await app.navigate(`/sending/${app.items[0].reportId}`)
   }
 

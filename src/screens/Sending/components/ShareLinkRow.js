@@ -9,7 +9,7 @@ export function ShareLinkRow ({ shareUrl, caption, trailing }) {
       <View accessible style={styles.link}>
         <Icon name='link' color='textSecondary' />
         <View style={styles.text}>
-          <Text variant='label' numberOfLines={1} ellipsizeMode='middle'>
+          <Text variant='bodyStrong' numberOfLines={1} ellipsizeMode='middle'>
             {shareUrl ? formatShareUrl(shareUrl) : 'Getting your link…'}
           </Text>
           <Text variant='subhead' color='textSecondary'>{caption}</Text>

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { IconDisc, Shake } from '../../../components/ui/index.js'
 import { radii, useStyles } from '../../../theme/index.js'
 import { PRESENTATION_BY_STATUS } from '../statuses.js'
+import { OutcomeDisc } from './OutcomeDisc.js'
 
 const DISC_SIZE = 72
 const RING_WIDTH = 6
@@ -23,7 +24,9 @@ export function StatusDisc ({ status }) {
   return (
     <Shake trigger={status === 'failed'} style={styles.ring}>
       <Animated.View style={scaleStyle}>
-        <IconDisc icon={icon} tone={tone} size={DISC_SIZE} isSolid={isPublished} />
+        {isPublished
+          ? <OutcomeDisc tone={tone} size={DISC_SIZE} />
+          : <IconDisc icon={icon} tone={tone} size={DISC_SIZE} />}
       </Animated.View>
     </Shake>
   )

@@ -2,13 +2,9 @@ import { StyleSheet, View } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { IconDisc, Text } from '../../../components/ui/index.js'
 import { radii, spacing, useStyles } from '../../../theme/index.js'
+import { OutcomeDisc } from './OutcomeDisc.js'
 
 const MARKER_SIZE = 28
-const DISC_PROPS_BY_STATE = {
-  done: { icon: 'checkmark', tone: 'success', isSolid: true },
-  paused: { icon: 'pause', tone: 'warning' },
-  failed: { icon: 'close', tone: 'danger', isSolid: true }
-}
 const LABEL_BY_STATE = { pending: 'not started', active: 'in progress', done: 'done', paused: 'paused', failed: 'failed' }
 const ROTATION_ANIMATION = {
   animationName: { from: { transform: [{ rotate: '0deg' }] }, to: { transform: [{ rotate: '360deg' }] } },
@@ -21,10 +17,10 @@ function StepMarker ({ state }) {
   const styles = useStyles(createStyles)
   const isMotionReduced = useReducedMotion()
   if (state === 'pending') return <View style={styles.ring} />
-  if (state === 'active') {
-    return <Animated.View style={[styles.ring, styles.activeRing, !isMotionReduced && ROTATION_ANIMATION]} />
-  }
-  return <IconDisc size={MARKER_SIZE} {...DISC_PROPS_BY_STATE[state]} />
+  if (state === 'paused') return <IconDisc icon='pause' tone='warning' size={MARKER_SIZE} />
+  if (state === 'done') return <OutcomeDisc tone='success' size={MARKER_SIZE} />
+  if (state === 'failed') return <OutcomeDisc tone='danger' size={MARKER_SIZE} />
+  return <Animated.View style={[styles.ring, styles.activeRing, !isMotionReduced && ROTATION_ANIMATION]} />
 }
 
 /** `state` is pending, active, done, paused or failed. `children` go at the end of the row. */
@@ -60,5 +56,5 @@ const createStyles = ({ colors }) => StyleSheet.create({
   connector: { flexGrow: 1, width: 2, minHeight: 12, marginVertical: 3, backgroundColor: colors.border },
   doneConnector: { backgroundColor: colors.success },
   content: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, paddingVertical: 3 },
-  label: { flex: 1 }
+  label: { flex: 1, minWidth: 0 }
 })
