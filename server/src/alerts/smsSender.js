@@ -4,10 +4,12 @@ const WEBHOOK_TIMEOUT_MS = 15_000
 const RETRYABLE_CLIENT_STATUSES = [408, 429]
 const INVALID_REQUEST_STATUSES = [400, 422]
 
-function createWebhookError (status, responseBody) {
-  const message = `SMS webhook answered ${status}: ${responseBody.slice(0, 500)}`
+// The message omits the response body, which can echo the link in an encoding that the log does not redact.
+function createWebhookError (status) {
+  const message = `SMS webhook answered ${status}`
   if (status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status)) return new Error(message)
-  return new PermanentDeliveryError(INVALID_REQUEST_STATUSES.includes(status) ? 'address_rejected' : 'message_rejected', message)
+  if (INVALID_REQUEST_STATUSES.includes(status)) return new PermanentDeliveryError('address_rejected', message)
+  return new PermanentDeliveryError('message_rejected', message)
 }
 
 /**
@@ -27,8 +29,9 @@ export function createSmsSender ({ smsWebhookUrl, smsWebhookToken }) {
         redirect: 'manual',
         signal: AbortSignal.timeout(WEBHOOK_TIMEOUT_MS)
       })
-      const responseBody = await response.text()
-      if (!response.ok) throw createWebhookError(response.status, responseBody)
+      // An unread body would hold its connection.
+      await response.body?.cancel()
+      if (!response.ok) throw createWebhookError(response.status)
       return { providerId: response.headers.get('x-message-id') }
     }
   }

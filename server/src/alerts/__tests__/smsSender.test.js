@@ -10,7 +10,7 @@ async function startWebhook (context, statusCode) {
   const requests = []
   const webhook = Fastify().post('/sms', async ({ headers, body }, reply) => {
     requests.push({ authorization: headers.authorization, body })
-    return reply.code(statusCode).headers({ 'x-message-id': 'sms-1', location: '/sms' }).send()
+    return reply.code(statusCode).headers({ 'x-message-id': 'sms-1', location: '/sms' }).send(body)
   })
   const origin = await webhook.listen({ host: '127.0.0.1', port: 0 })
   context.after(() => webhook.close())
@@ -44,6 +44,12 @@ for (const [statusCode, expectedCode] of [
     assert.equal(await smsSender.sendSms(SMS).catch(getPermanentErrorCode), expectedCode)
   })
 }
+
+test('an error omits the webhook’s response body, which can echo the link', async (context) => {
+  const { smsSender } = await startWebhook(context, 400)
+
+  await assert.rejects(smsSender.sendSms(SMS), { message: 'SMS webhook answered 400' })
+})
 
 test('an unreachable webhook is temporary', async (context) => {
   const { smsSender, webhook } = await startWebhook(context, 200)
