@@ -4,6 +4,13 @@ import { SMTPServer } from 'smtp-server'
 
 const MESSAGE_TIMEOUT_MS = 60_000
 
+/** The listener refuses any message that contains this text. */
+export const SPAM_TEXT = 'SPAM-FILTER-TEST'
+
+function createSmtpError (responseCode, message) {
+  return Object.assign(new Error(message), { responseCode })
+}
+
 /** Starts an SMTP server on an ephemeral loopback port, which parses and keeps every message. */
 export async function startSmtpListener () {
   const messages = []
@@ -12,7 +19,9 @@ export async function startSmtpListener () {
 
   async function storeMessage (stream, { envelope }) {
     const recipients = envelope.rcptTo.map(({ address }) => address)
-    messages.push({ ...await simpleParser(stream), recipients })
+    const message = await simpleParser(stream)
+    if (message.text.includes(SPAM_TEXT)) throw createSmtpError(554, 'message refused as spam')
+    messages.push({ ...message, recipients })
     events.emit('message')
   }
 
@@ -23,7 +32,7 @@ export async function startSmtpListener () {
     onRcptTo ({ address }, _session, callback) {
       const { responseCode, failingAddress = address } = failure
       if (responseCode === null || failingAddress !== address) return callback()
-      callback(Object.assign(new Error(`recipient ${address} refused`), { responseCode }))
+      callback(createSmtpError(responseCode, `recipient ${address} refused`))
     },
     onData (stream, session, callback) {
       storeMessage(stream, session).then(() => callback(), callback)

@@ -11,3 +11,8 @@ export function isAddressRejection (error) {
   const isRecipientError = error.code === 'EENVELOPE' && error.command !== 'MAIL FROM'
   return isRecipientError && isPermanentMailError(error) && !POLICY_RESPONSE_PATTERN.test(error.response)
 }
+
+/** Whether the message itself is the cause of a permanent error, as when a spam filter refuses it. */
+export function isContentRejection (error) {
+  return error.code === 'EMESSAGE' && isPermanentMailError(error)
+}

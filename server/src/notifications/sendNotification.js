@@ -1,11 +1,14 @@
-import { isAddressRejection } from '../mail/mailErrors.js'
+import { isAddressRejection, isContentRejection } from '../mail/mailErrors.js'
 
-/** Sends `email` to a reporter. A rejected address counts as done, or its job would be retried forever. */
-export async function sendNotification ({ mailer, logger }, email) {
+/**
+ * Sends `message` to a reporter. A rejection of its address or content counts as done, or its job would repeat
+ * it every minute. Any other error is retried, since the operator can correct the SMTP settings.
+ */
+export async function sendNotification ({ mailer, logger }, message) {
   try {
-    await mailer.sendMail(email)
+    await mailer.sendMail(message)
   } catch (error) {
-    if (!isAddressRejection(error)) throw error
-    logger.warn({ err: error, messageId: email.messageId }, 'the SMTP server rejected the address of a notification')
+    if (!isAddressRejection(error) && !isContentRejection(error)) throw error
+    logger.warn({ err: error, messageId: message.messageId }, 'the SMTP server rejected a notification')
   }
 }

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { advanceTime } from '../../../test-support/advanceTime.js'
 import { publishToRecipient } from '../../../test-support/alerts.js'
+import { postComment } from '../../../test-support/pages.js'
+import { SPAM_TEXT } from '../../../test-support/smtpListener.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 import { disableUser } from '../../accounts/disableUser.js'
 import { buildCommentEmail } from '../buildCommentEmail.js'
@@ -11,19 +13,15 @@ after(() => server.close())
 
 const getSubjects = (user) => server.smtp.getMessagesTo(user.email).map(({ subject }) => subject)
 
-function postComment (report, fields) {
-  return server.client.post(`${report.shareUrl}/comments`, new URLSearchParams({ authorName: 'Tom', body: 'Thanks', ...fields }))
-}
-
 async function createCommentedReport (commentFields) {
   const { user, report } = await publishToRecipient(server, { jobName: 'Mill Lane' })
-  await postComment(report, commentFields)
+  await postComment(server, report, commentFields)
   await server.drainJobs()
   return { user, report }
 }
 
 test('the first comment is emailed to the reporter at once, with its time code and a link', async () => {
-  const { user, report } = await createCommentedReport({ body: 'Is this slate loose?', videoTimeS: 1 })
+  const { user, report } = await createCommentedReport({ authorName: 'Tom', body: 'Is this slate loose?', videoTimeS: 1 })
 
   const [message] = server.smtp.getMessagesTo(user.email)
 
@@ -43,7 +41,7 @@ test('markup in a comment stays text', async () => {
 
 test('a report gets no second email within 10 minutes', async () => {
   const { user, report } = await createCommentedReport()
-  await postComment(report, { body: 'Second' })
+  await postComment(server, report, { body: 'Second' })
 
   await advanceTime(server, { minutes: 9 })
 
@@ -52,8 +50,8 @@ test('a report gets no second email within 10 minutes', async () => {
 
 test('the comments of those 10 minutes go together in the next email, and only in it', async () => {
   const { user, report } = await createCommentedReport()
-  await postComment(report, { body: 'Second' })
-  await postComment(report, { body: 'Third' })
+  await postComment(server, report, { body: 'Second' })
+  await postComment(server, report, { body: 'Third' })
   await server.drainJobs()
 
   await advanceTime(server, { minutes: 10 })
@@ -65,8 +63,9 @@ test('the comments of those 10 minutes go together in the next email, and only i
 
 test('a comment posted while an email is being sent goes in the next one', async (context) => {
   const { user, report } = await publishToRecipient(server)
-  await postComment(report, { body: 'First' })
-  context.mock.method(server.dependencies.mailer, 'sendMail', () => postComment(report, { body: 'Second' }), { times: 1 })
+  await postComment(server, report, { body: 'First' })
+  const postSecondComment = () => postComment(server, report, { body: 'Second' })
+  context.mock.method(server.dependencies.mailer, 'sendMail', postSecondComment, { times: 1 })
   await server.drainJobs()
 
   await advanceTime(server, { minutes: 10 })
@@ -77,7 +76,7 @@ test('a comment posted while an email is being sent goes in the next one', async
 test('a comment is emailed once an SMTP failure ends', async () => {
   const { user, report } = await publishToRecipient(server)
   server.smtp.setFailure(451, user.email)
-  await postComment(report)
+  await postComment(server, report)
   await server.drainJobs()
 
   server.smtp.setFailure(null)
@@ -89,7 +88,7 @@ test('a comment is emailed once an SMTP failure ends', async () => {
 test('an email to a rejected address is not retried', async () => {
   const { user, report } = await publishToRecipient(server)
   server.smtp.setFailure(550, user.email)
-  await postComment(report)
+  await postComment(server, report)
   await server.drainJobs()
 
   server.smtp.setFailure(null)
@@ -98,11 +97,20 @@ test('an email to a rejected address is not retried', async () => {
   assert.deepEqual(getSubjects(user), [])
 })
 
+test('a comment that a spam filter refuses does not block the emails of later comments', async () => {
+  const { user, report } = await createCommentedReport({ body: SPAM_TEXT })
+  await postComment(server, report)
+
+  await advanceTime(server, { minutes: 10 })
+
+  assert.deepEqual(getSubjects(user), ['New comment: Mill Lane'])
+})
+
 test('a disabled user gets no comment email', async () => {
   const { user, report } = await publishToRecipient(server)
   await disableUser(server.dependencies, user.email)
 
-  await postComment(report)
+  await postComment(server, report)
   await server.drainJobs()
 
   assert.deepEqual(getSubjects(user), [])
