@@ -7,13 +7,15 @@ export function createFakeReceiptVerifier () {
   const renewsAtByReceipt = new Map()
   const cancelledReceipts = new Set()
 
+  function isPaymentDue (receipt, now) {
+    if (!renewsAtByReceipt.has(receipt)) return true
+    return renewsAtByReceipt.get(receipt) <= now && !cancelledReceipts.has(receipt)
+  }
+
   return {
     async verifyReceipt (receipt, now) {
       if (!isSandboxReceipt(receipt)) return null
-      const isRenewalDue = renewsAtByReceipt.get(receipt) <= now && !cancelledReceipts.has(receipt)
-      if (isRenewalDue || !renewsAtByReceipt.has(receipt)) {
-        renewsAtByReceipt.set(receipt, new Date(now.getTime() + PERIOD_MS))
-      }
+      if (isPaymentDue(receipt, now)) renewsAtByReceipt.set(receipt, new Date(now.getTime() + PERIOD_MS))
       return { subscriptionId: receipt, renewsAt: renewsAtByReceipt.get(receipt) }
     },
 

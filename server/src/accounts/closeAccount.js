@@ -1,17 +1,26 @@
 import { enqueueJob } from '../jobs/enqueueJob.js'
 
-/** Returns one `{ id, objectKeys }` per report and per logo of the user. */
-async function listObjectGroups (transaction, userId) {
-  const reportIds = transaction.selectFrom('reports').select('id').where('userId', '=', userId)
-  // Uploads write under a lock on their report, so no object row appears after this statement.
-  await reportIds.forUpdate().execute()
-  const aggregateKeys = ({ fn }) => fn.agg('array_agg', ['objectKey']).as('objectKeys')
-  return transaction.selectFrom('reportObjects')
-    .select(['reportId as id', aggregateKeys])
-    .where('reportId', 'in', reportIds)
-    .groupBy('reportId')
-    .unionAll(transaction.selectFrom('logos').select(['id', aggregateKeys]).where('userId', '=', userId).groupBy('id'))
+/** Returns one `{ id, objectKeys }` per report of the user. */
+function listObjectKeysByReport (transaction, userId) {
+  return transaction.selectFrom('reports')
+    .innerJoin('reportObjects', 'reportObjects.reportId', 'reports.id')
+    .select(({ fn }) => ['reports.id', fn.agg('array_agg', ['objectKey']).as('objectKeys')])
+    .where('userId', '=', userId)
+    .groupBy('reports.id')
     .execute()
+}
+
+async function enqueueObjectDeletions (transaction, userId) {
+  // Uploads write under a lock on their report, so no object row appears after this statement.
+  await transaction.selectFrom('reports').select('id').where('userId', '=', userId).forUpdate().execute()
+  for (const { id, objectKeys } of await listObjectKeysByReport(transaction, userId)) {
+    await enqueueJob(transaction, 'deleteAccountObjects', { id, objectKeys })
+  }
+
+  const logos = await transaction.selectFrom('logos').select(['id', 'objectKey']).where('userId', '=', userId).execute()
+  for (const { id, objectKey } of logos) {
+    await enqueueJob(transaction, 'deleteAccountObjects', { id, objectKeys: [objectKey] })
+  }
 }
 
 /**
@@ -20,13 +29,17 @@ async function listObjectGroups (transaction, userId) {
  */
 export async function closeAccount (database, userId) {
   await database.transaction().execute(async (transaction) => {
-    const authSubject = transaction.selectFrom('users').select('authSubject').where('id', '=', userId)
-    await authSubject.forUpdate().execute()
-    for (const objectGroup of await listObjectGroups(transaction, userId)) {
-      await enqueueJob(transaction, 'deleteAccountObjects', objectGroup)
-    }
-    await transaction.deleteFrom('signInCodes').where('email', '=', authSubject).execute()
-    await transaction.deleteFrom('ssoCodes').where('email', '=', authSubject).execute()
+    const user = await transaction.selectFrom('users')
+      .select('authSubject')
+      .where('id', '=', userId)
+      .forUpdate()
+      .executeTakeFirst()
+    // A concurrent request has closed the account.
+    if (!user) return
+
+    await enqueueObjectDeletions(transaction, userId)
+    await transaction.deleteFrom('signInCodes').where('email', '=', user.authSubject).execute()
+    await transaction.deleteFrom('ssoCodes').where('email', '=', user.authSubject).execute()
     await transaction.deleteFrom('users').where('id', '=', userId).execute()
   })
 }

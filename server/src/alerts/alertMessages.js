@@ -7,11 +7,6 @@ import { readReportFile } from '../reports/reportFiles.js'
 import { getShareUrl } from '../reports/reportLinks.js'
 import { createLogoImage, createPreviewDataUrl } from './emailImages.js'
 
-function getSenderName ({ senderSnapshot }) {
-  // The name is empty until the profile is first saved.
-  return senderSnapshot.name || senderSnapshot.email
-}
-
 function getContactText ({ email, phone }) {
   if (!email) return 'Questions? Call'
   return phone ? 'Questions? Reply to this email or call' : 'Questions? Reply to this email'
@@ -23,8 +18,7 @@ function formatRecordedAt ({ recordedAt, timeZone }) {
 }
 
 function createAlertView (config, report) {
-  const { phone, companyName } = report.senderSnapshot
-  const senderName = getSenderName(report)
+  const { name: senderName, phone, companyName } = report.senderSnapshot
   return {
     subject: report.jobName ? `Report: ${report.jobName}` : `Video report from ${senderName}`,
     previewText: `${senderName} sent you a video report`,
@@ -72,6 +66,7 @@ export async function buildAlertEmail (dependencies, report, alert) {
   const view = createAlertView(config, report)
   const images = await createImages(dependencies, report).catch((error) => {
     logger.error({ err: error, alertId: alert.id }, 'sending the alert email without its images')
+    return {}
   })
   return {
     messageId: getMessageId(config, alert.id),
@@ -85,6 +80,6 @@ export async function buildAlertEmail (dependencies, report, alert) {
 }
 
 export function buildAlertSms (config, report, alert) {
-  const parts = [`${getSenderName(report)} sent you a video report:`, report.jobName, getShareUrl(config, report)]
+  const parts = [`${report.senderSnapshot.name} sent you a video report:`, report.jobName, getShareUrl(config, report)]
   return { to: alert.address, body: parts.filter(Boolean).join(' ') }
 }

@@ -8,6 +8,9 @@ const PIXEL_RATIO = 2
 const PREVIEW_SIZE = { width: 1040, height: 548 }
 const MAX_LOGO_SIZE = { width: 144 * PIXEL_RATIO, height: 36 * PIXEL_RATIO }
 const SCRIM_COLOR = 'rgba(8, 15, 28, 0.82)'
+const PLAY_BUTTON_RADIUS = 86
+// An SVG path, relative to the centre of the button.
+const PLAY_TRIANGLE_PATH = 'm-23 -27 q0 -11 10 -5 l44 27 q8 5 0 10 l-44 27 q-10 6 -10 -5 z'
 const BADGE = { height: 60, baseline: 44, margin: 26, padding: 20, radius: 22, fontFamily: 'Duration Badge' }
 
 GlobalFonts.registerFromPath(
@@ -16,13 +19,14 @@ GlobalFonts.registerFromPath(
 )
 
 function drawPlayButton (context) {
-  const [centerX, centerY] = [PREVIEW_SIZE.width / 2, PREVIEW_SIZE.height / 2]
+  const centerX = PREVIEW_SIZE.width / 2
+  const centerY = PREVIEW_SIZE.height / 2
   const disc = new Path2D()
-  disc.arc(centerX, centerY, 86, 0, 2 * Math.PI)
+  disc.arc(centerX, centerY, PLAY_BUTTON_RADIUS, 0, 2 * Math.PI)
   context.fillStyle = SCRIM_COLOR
   context.fill(disc)
   context.fillStyle = 'white'
-  context.fill(new Path2D(`M${centerX - 23} ${centerY - 27} q0 -11 10 -5 l44 27 q8 5 0 10 l-44 27 q-10 6 -10 -5 z`))
+  context.fill(new Path2D(`M${centerX} ${centerY} ${PLAY_TRIANGLE_PATH}`))
 }
 
 function drawDurationBadge (context, label) {
@@ -44,7 +48,8 @@ export async function createPreviewDataUrl (posterBytes, durationS) {
   const canvas = createCanvas(PREVIEW_SIZE.width, PREVIEW_SIZE.height)
   const context = canvas.getContext('2d')
   const coverScale = Math.max(canvas.width / poster.width, canvas.height / poster.height)
-  const [width, height] = [poster.width * coverScale, poster.height * coverScale]
+  const width = poster.width * coverScale
+  const height = poster.height * coverScale
   context.drawImage(poster, (canvas.width - width) / 2, (canvas.height - height) / 2, width, height)
   drawPlayButton(context)
   drawDurationBadge(context, formatTimeCode(durationS))

@@ -1,6 +1,7 @@
 import { ApiError, MAX_RECIPIENTS_PER_REPORT } from '@sitereel/contract'
 import { findRecipients } from '../recipients/queries.js'
 import { isReportExpired } from '../reports/reportExpiry.js'
+import { runWithLockedReport } from '../reports/reportQueries.js'
 import { enqueueAlerts, getDestinations } from './createAlerts.js'
 import { listAlerts } from './queries.js'
 
@@ -43,17 +44,15 @@ async function findDestinationsWithoutAlert (transaction, reportId, recipients) 
  * Replaces the selected alerts with new ones to the recipients' current addresses, and returns those.
  * A new alert has a new Message-ID, so a mailbox does not drop it as a duplicate.
  */
-export function resendAlerts ({ database, clock }, reportId, selection) {
-  return database.transaction().execute(async (transaction) => {
-    const report = await transaction.selectFrom('reports').selectAll().where('id', '=', reportId).forNoKeyUpdate()
-      .executeTakeFirstOrThrow()
-    const recipients = await findResendRecipients(transaction, report, selection)
+export function resendAlerts ({ database, clock }, report, selection) {
+  return runWithLockedReport(database, report, async (transaction, lockedReport) => {
+    const recipients = await findResendRecipients(transaction, lockedReport, selection)
     if (recipients.length === 0) return []
 
     const recipientIds = recipients.map(({ id }) => id)
-    await addReportRecipients(transaction, report, recipientIds)
-    await deleteReplacedAlerts(transaction, reportId, recipientIds, selection.failedOnly)
-    const destinations = await findDestinationsWithoutAlert(transaction, reportId, recipients)
-    return enqueueAlerts(transaction, reportId, destinations, clock.now())
+    await addReportRecipients(transaction, lockedReport, recipientIds)
+    await deleteReplacedAlerts(transaction, report.id, recipientIds, selection.failedOnly)
+    const destinations = await findDestinationsWithoutAlert(transaction, report.id, recipients)
+    return enqueueAlerts(transaction, report.id, destinations, clock.now())
   })
 }

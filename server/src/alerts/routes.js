@@ -24,6 +24,6 @@ export function registerAlertRoutes (app, dependencies) {
     const report = await getOwnReport(database, userId, params.id)
     assertResendable(report, clock.now())
     await resendsPerReport.consume(report.id)
-    return { alerts: await resendAlerts(dependencies, report.id, body ?? {}) }
+    return { alerts: await resendAlerts(dependencies, report, body ?? {}) }
   })
 }

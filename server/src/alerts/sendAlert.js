@@ -22,11 +22,14 @@ async function recordFailure ({ database, clock, logger }, alert, error) {
   const attemptCount = alert.attemptCount + 1
   logger.warn({ err: error, alertId: alert.id, attemptCount }, `${alert.channel} alert attempt failed`)
 
-  const errorCode = getPermanentErrorCode(error)
-  const delayMs = RETRY_DELAYS_MS[alert.attemptCount]
-  if (errorCode || delayMs === undefined) {
-    return updateAlert(database, alert.id, { attemptCount, state: 'failed', error: errorCode ?? 'provider_unavailable' })
+  const permanentErrorCode = getPermanentErrorCode(error)
+  const isLastAttempt = attemptCount > RETRY_DELAYS_MS.length
+  if (permanentErrorCode || isLastAttempt) {
+    const errorCode = permanentErrorCode ?? 'provider_unavailable'
+    return updateAlert(database, alert.id, { attemptCount, state: 'failed', error: errorCode })
   }
+
+  const delayMs = RETRY_DELAYS_MS[attemptCount - 1]
   await updateAlert(database, alert.id, { attemptCount, nextAttemptAt: addMilliseconds(clock.now(), delayMs) })
   await enqueueJob(database, 'sendAlert', { id: alert.id }, { delayMs })
 }
@@ -38,9 +41,13 @@ export async function sendAlert (dependencies, alertId) {
   const alert = await findDueAlert(database, alertId, now)
   if (!alert) return
 
-  const report = await database.selectFrom('reports').selectAll().where('id', '=', alert.reportId).executeTakeFirstOrThrow()
+  const report = await database.selectFrom('reports')
+    .selectAll()
+    .where('id', '=', alert.reportId)
+    .executeTakeFirstOrThrow()
   if (isReportExpired(report, now)) return updateAlert(database, alertId, { state: 'failed', error: 'report_expired' })
 
+  // Retries do not count against the quota.
   if (alert.attemptCount === 0) {
     const quota = await consumeAlertQuota(database, report.userId, now)
     if (quota.isExceeded) return updateAlert(database, alertId, { nextAttemptAt: quota.resetsAt })

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict'
-import { Readable } from 'node:stream'
 import { after, test } from 'node:test'
 import { requestSignInCode, signIn, uploadLogo } from '../../../test-support/accounts.js'
-import { createCompletedReport, createPublishedReport, createReport, uploadSegments } from '../../../test-support/reports.js'
+import { postComment } from '../../../test-support/pages.js'
+import {
+  createCompletedReport, createPublishedReport, createReport, listObjectKeys, uploadSegments
+} from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 
 const server = await startTestServer()
@@ -15,8 +17,8 @@ async function dumpStoredData () {
   for (const { name } of tables.filter(({ schema, name }) => schema === 'public' && name !== 'rate_limits')) {
     rowsByTable[name] = await server.database.selectFrom(name).selectAll().execute()
   }
-  const objects = await Readable.from(server.dependencies.objectStore.listObjects()).toArray()
-  return { rowsByTable, objectKeys: objects.map(({ objectKey }) => objectKey).sort() }
+  const objectKeys = await listObjectKeys(server.dependencies.objectStore)
+  return { rowsByTable, objectKeys: objectKeys.sort() }
 }
 
 async function createPopulatedAccount () {
@@ -24,7 +26,7 @@ async function createPopulatedAccount () {
   await uploadLogo(client)
   const { report } = await createPublishedReport(server, { client, lat: 53.8, lng: -1.55 })
   await uploadLogo(client)
-  await server.client.post(`${report.shareUrl}/comments`, new URLSearchParams({ authorName: 'Tom', body: 'Thanks' }))
+  await postComment(server, report)
   await uploadSegments(client, await createReport(client), Buffer.from('an unfinished upload'))
   await createCompletedReport(server, { client })
   await requestSignInCode(server, user.email)

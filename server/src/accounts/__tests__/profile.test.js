@@ -67,3 +67,12 @@ test('editing the profile does not change a published page', async () => {
   assert.match(page.body, /Alder Roofing/)
   assert.doesNotMatch(page.body, /Finch Roofing/)
 })
+
+test('a report sent before the profile is saved names its sender by the sign-in address', async () => {
+  const { token, user } = (await signInWithCode(server)).body
+
+  const { report } = await createPublishedReport(server, { client: server.createClient(token) })
+
+  const manifest = await server.client.get(`${report.shareUrl}/manifest.json`)
+  assert.equal(manifest.body.sender.name, user.email)
+})
