@@ -71,7 +71,7 @@ export const resendAlertsSchema = z.object({
   failedOnly: z.boolean().default(false)
 })
 
-export const alertSchema = z.object({
+const alertSchema = z.object({
   id: z.string(),
   recipientId: z.string(),
   recipientName: z.string().nullable(),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { createContactSchema, createTextSchema, emailSchema } from '../fields.js'
+import { allowBlank, createContactSchema, createTextSchema, emailSchema } from '../fields.js'
 
 for (const text of [
   ' Maya@Example.com ',
@@ -16,7 +16,9 @@ for (const text of [
 }
 
 for (const text of [
+  'maya',
   'maya@example',
+  'maya..okafor@example.com',
   'maya@example.com, tom@example.com',
   'Maya <maya@example.com>, Tom <tom@example.com>',
   'maya@example.com\r\nBcc: tom@example.com'
@@ -28,6 +30,20 @@ for (const text of [
 
 test('emailSchema replaces the curly apostrophe that an iPhone keyboard types', () => {
   assert.equal(emailSchema.parse('o’brien@example.com'), "o'brien@example.com")
+})
+
+test('emailSchema accepts an address in a script with combining marks', () => {
+  assert.equal(emailSchema.parse('संपर्क@उदाहरण.example'), 'संपर्क@उदाहरण.example')
+})
+
+test('a required text schema rejects a text of invisible characters', () => {
+  const { error } = createTextSchema({ maxLength: 80, requiredMessage: 'Enter a name.' }).safeParse('\u200B \u200E')
+
+  assert.equal(error.issues[0].message, 'Enter a name.')
+})
+
+test('allowBlank parses a text of invisible characters to null', () => {
+  assert.equal(allowBlank(createTextSchema({ maxLength: 80 })).parse('\u200B\u0001'), null)
 })
 
 test('a text schema counts an emoji as one character', () => {
