@@ -3,7 +3,7 @@ import { closeSync, constants, mkdirSync, openSync, writeFileSync, writeSync } f
 import { dirname } from 'node:path'
 
 /** The offset of the first sample in an Android recording: `ftyp`, the space reserved for `moov`, the `mdat` header. */
-const HEADER_BYTES = 400_052
+export const HEADER_BYTES = 400_052
 const MOOV_BYTES = 20_000
 const MIN_EXTENSION_BYTES = 500_000
 const BOX_HEADER_BYTES = 8

@@ -10,6 +10,8 @@ const SEGMENT_SIZE_BYTES = SEGMENT_SIZE_BYTES_BY_MODE.live
 // iOS rewrites the header of a movie fragment up to 10 s after writing it.
 const REHASH_DELAY_MS = 15_000
 const RETRY_DELAY_MS = 2000
+// Android's header fills the first 400 KB.
+const HEADER_SEGMENT_INDEXES = [0, 1]
 
 /**
  * Uploads the whole segments of a growing file. The camera's progress events drive it, so it has no timer. Any
@@ -84,6 +86,8 @@ export function startLiveUpload (context, reportId) {
     stop () {
       controller.abort()
       uplink.endLiveRecording()
+      // The muxer rewrites the header when it stops. Counted as unsent, it goes out without waiting for the digest.
+      HEADER_SEGMENT_INDEXES.forEach((index) => sentHashes.delete(index))
     }
   }
 }

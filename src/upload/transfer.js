@@ -15,7 +15,7 @@ async function transferHighQuality (context, attempt) {
   await completeUpload(context, attempt, digest)
 }
 
-/** Sends the end of a Live recording while the file is being hashed, then the segments that the muxer rewrote. */
+/** Sends the unsent segments while the file is being hashed, then those that the muxer rewrote. */
 async function uploadLiveRemainder (context, attempt) {
   const { video, progress, sentHashes } = attempt
 

@@ -6,10 +6,20 @@ import { dirname, join } from 'node:path'
 import { text } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
 
+/** Reads into one buffer, as the phones' native implementations do. */
 export async function hashFile (filePath) {
   const hash = createHash('sha256')
-  await pipeline(createReadStream(filePath, { highWaterMark: 1024 ** 2 }), hash)
-  return hash.digest('hex')
+  const buffer = Buffer.allocUnsafe(1024 ** 2)
+  const handle = await open(filePath)
+  try {
+    while (true) {
+      const { bytesRead } = await handle.read(buffer)
+      if (bytesRead === 0) return hash.digest('hex')
+      hash.update(buffer.subarray(0, bytesRead))
+    }
+  } finally {
+    await handle.close()
+  }
 }
 
 /** The part of the `videoFiles` adapter that the upload engine uses, over the files in `directory`. */

@@ -71,8 +71,18 @@ test('a segment that the muxer rewrote is sent again 15 s later, before Stop', a
   assert.deepEqual(listRepeatedIndexes(listSegmentIndexes(server, recording.id)), [1])
 })
 
-test('one completion request follows Stop', async (t) => {
+test('the header and the end are sent after Stop without waiting for the digest', async (t) => {
   const { server, device, recording } = await setUpLiveRecording(t, { durationS: 5 })
+  const remainderHasArrived = waitForCalls(server, SEGMENT_ROUTE, 9)
+  device.videoFiles.hashFile = () => remainderHasArrived.then(() => null)
+
+  await stopAndPublish(device, recording)
+
+  assert.deepEqual(listSegmentIndexes(server, recording.id).slice(4).sort(), [0, 1, 4, 5, 6])
+})
+
+test('segments rewritten at Stop are sent before the first completion request', async (t) => {
+  const { server, device, recording } = await setUpLiveRecording(t, { behavior: 'completeShift', durationS: 5 })
 
   await stopAndPublish(device, recording)
 
