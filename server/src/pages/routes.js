@@ -1,38 +1,18 @@
 import compress from '@fastify/compress'
 import formBody from '@fastify/formbody'
-import { ApiError } from '@sitereel/contract'
 import { registerCommentRoutes } from '../comments/routes.js'
 import { registerEvidenceRoutes, registerSigningKeyRoute } from '../evidence/routes.js'
-import { isReportExpired } from '../reports/reportExpiry.js'
 import { registerAssetRoutes } from './assets.js'
 import { registerFileRoutes } from './fileRoutes.js'
 import { getPageUrls } from './pageUrls.js'
+import { assertReportPublished, loadReport } from './reportHooks.js'
 import { sendReportPage } from './reportPage.js'
 import { registerSecurityHeaders } from './securityHeaders.js'
 import { sendErrorPage, sendNotFoundPage, sendPendingPage } from './statusPages.js'
 import { registerViewRoutes } from './viewRoutes.js'
 
-const TOKEN_PATTERN = /^[A-Za-z0-9]{32}$/
-
-function findReportByToken (database, token) {
-  if (!TOKEN_PATTERN.test(token)) return undefined
-  return database.selectFrom('reports').selectAll().where('publicToken', '=', token).executeTakeFirst()
-}
-
-async function loadReport ({ database, clock }, request) {
-  request.report = await findReportByToken(database, request.params.token)
-  if (!request.report) throw new ApiError('not_found', 'no report has this token')
-  if (isReportExpired(request.report, clock.now())) {
-    throw new ApiError('report_expired', `report ${request.report.id} has expired`)
-  }
-}
-
-async function assertPublished ({ report }) {
-  if (report.state !== 'published') throw new ApiError('not_found', `report ${report.id} is ${report.state}`)
-}
-
 async function registerPublishedReportRoutes (app, { dependencies }) {
-  app.addHook('preHandler', assertPublished)
+  app.addHook('preHandler', assertReportPublished)
   registerFileRoutes(app, dependencies)
   registerCommentRoutes(app, dependencies)
   registerViewRoutes(app, dependencies)
@@ -64,5 +44,7 @@ export async function registerPageRoutes (app, dependencies) {
   registerAssetRoutes(app)
   registerSigningKeyRoute(app, dependencies)
   app.register(registerTokenRoutes, { prefix: '/r/:token', dependencies })
-  app.get('/r/*', { schema: { hide: true } }, (request, reply) => sendNotFoundPage(reply))
+  for (const url of ['/r', '/r/*']) {
+    app.get(url, { schema: { hide: true } }, (request, reply) => sendNotFoundPage(reply))
+  }
 }

@@ -62,7 +62,7 @@ test('every route of an unknown token is 404', async () => {
   assert.deepEqual(await getSubrouteStatusCodes({ shareUrl: `/r/${'a'.repeat(32)}` }), [404])
 })
 
-for (const path of [`/r/${'a'.repeat(32)}`, '/r/truncated', '/r/%00', '/r/', '/r/token/unknown']) {
+for (const path of [`/r/${'a'.repeat(32)}`, '/r/truncated', '/r/%00', '/r/', '/r', '/r/token/unknown']) {
   test(`GET ${path} shows the not-found page`, async () => {
     const response = await server.client.get(path)
 
@@ -70,6 +70,25 @@ for (const path of [`/r/${'a'.repeat(32)}`, '/r/truncated', '/r/%00', '/r/', '/r
     assert.match(response.body, /We can’t find that report/)
   })
 }
+
+for (const suffix of ['.', ')', '%', '%E2%80']) {
+  test(`a link followed by "${suffix}" shows the not-found page`, async () => {
+    const { report } = await createPublishedReport(server)
+
+    const response = await server.client.get(report.shareUrl + suffix)
+
+    assert.equal(response.statusCode, 404)
+    assert.match(response.body, /We can’t find that report/)
+  })
+}
+
+test('a link with a tracking query shows the report', async () => {
+  const { report } = await createPublishedReport(server, { jobName: '14 Mill Lane' })
+
+  const response = await server.client.get(`${report.shareUrl}?utm_campaign=roof%20100%`)
+
+  assert.match(response.body, /14 Mill Lane/)
+})
 
 for (const suffix of ['/', '/comments']) {
   test(`a link that ends in ${suffix} redirects to the page`, async () => {
