@@ -29,7 +29,9 @@ export async function openStreetArchive (archivePath) {
   const { tileType } = await archive.getHeader()
   const isSupported = tileType === TileType.Mvt && Number.parseInt(version, 10) >= MIN_SCHEMA_VERSION
   if (!isSupported) {
-    throw new Error(`MAP_TILES_PATH must be a Protomaps vector basemap of version ${MIN_SCHEMA_VERSION} or later, got version ${version}`)
+    throw new Error(
+      `MAP_TILES_PATH must be a Protomaps vector basemap of version ${MIN_SCHEMA_VERSION} or later, got version ${version}`
+    )
   }
   return archive
 }

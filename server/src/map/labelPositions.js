@@ -5,13 +5,16 @@ const MIN_STRAIGHTNESS = 0.98
 const PREFERRED_RADIUS = 80
 const SHIELD_PADDING = { x: 4, y: 2 }
 
+const getDistance = (start, end) => Math.hypot(end.x - start.x, end.y - start.y)
+
 /** Points along `points` at every SAMPLE_SPACING pixels. */
 function resampleLine (points) {
   const samples = []
   let offset = 0
   for (let index = 1; index < points.length; index++) {
-    const [start, end] = [points[index - 1], points[index]]
-    const length = Math.hypot(end.x - start.x, end.y - start.y)
+    const start = points[index - 1]
+    const end = points[index]
+    const length = getDistance(start, end)
     for (; offset < length; offset += SAMPLE_SPACING) {
       const fraction = offset / length
       samples.push({ x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction })
@@ -27,7 +30,10 @@ function sortByRadius (points, { width, height }) {
   return points.toSorted((first, second) => getDeviation(first) - getDeviation(second))
 }
 
-function listCenterPositions ([[point]], size) {
+const getFirstPoint = (geometry) => geometry[0][0]
+
+function listCenterPositions (geometry, size) {
+  const point = getFirstPoint(geometry)
   return [{ ...point, boxes: [{ ...point, ...size }] }]
 }
 
@@ -40,14 +46,15 @@ function listAdjacentPositions (dot, size, gap) {
   ].map((center) => ({ ...center, boxes: [{ ...center, ...size }] }))
 }
 
-function listDotPositions ([[dot]], size) {
+function listDotPositions (geometry, size) {
+  const dot = getFirstPoint(geometry)
   return listAdjacentPositions(dot, size, DOT_GAP)
     .map((position) => ({ ...position, dot, boxes: [...position.boxes, { ...dot, width: 2, height: 2 }] }))
 }
 
 /** An important place that lies under the pin loses its dot and keeps its name. */
 function listPriorityDotPositions (geometry, size) {
-  const positionsWithoutDot = PIN_GAPS.flatMap((gap) => listAdjacentPositions(geometry[0][0], size, gap))
+  const positionsWithoutDot = PIN_GAPS.flatMap((gap) => listAdjacentPositions(getFirstPoint(geometry), size, gap))
   return [...listDotPositions(geometry, size), ...positionsWithoutDot]
 }
 
@@ -59,20 +66,35 @@ function listShieldPositions (lines, { width, height }, viewport) {
   })
 }
 
-/** One position for each stretch of `lines` that is long and straight enough for the text. */
+function isStraight (samples) {
+  return getDistance(samples[0], samples.at(-1)) >= MIN_STRAIGHTNESS * (samples.length - 1) * SAMPLE_SPACING
+}
+
+/** Every run of `sampleCount` consecutive samples along `line`. */
+function listSampleRuns (line, sampleCount) {
+  const samples = resampleLine(line)
+  const runCount = samples.length - sampleCount + 1
+  return Array.from({ length: runCount }, (_, index) => samples.slice(index, index + sampleCount))
+}
+
+function createLinePosition (samples, textHeight) {
+  const start = samples[0]
+  const end = samples.at(-1)
+  return {
+    x: (start.x + end.x) / 2,
+    y: (start.y + end.y) / 2,
+    // atan, unlike atan2, never turns the text upside down.
+    angle: Math.atan((end.y - start.y) / (end.x - start.x)),
+    boxes: samples.map((point) => ({ ...point, width: textHeight, height: textHeight }))
+  }
+}
+
+/** One position for each part of `lines` that is long and straight enough for the text. */
 function listLinePositions (lines, { width, height }, viewport) {
-  const stepCount = Math.ceil(width / SAMPLE_SPACING)
-  const positions = lines.map(resampleLine).flatMap((samples) => samples.slice(stepCount).flatMap((end, startIndex) => {
-    const start = samples[startIndex]
-    if (Math.hypot(end.x - start.x, end.y - start.y) < MIN_STRAIGHTNESS * stepCount * SAMPLE_SPACING) return []
-    return {
-      x: (start.x + end.x) / 2,
-      y: (start.y + end.y) / 2,
-      // atan, unlike atan2, never turns the text upside down.
-      angle: Math.atan((end.y - start.y) / (end.x - start.x)),
-      boxes: samples.slice(startIndex, startIndex + stepCount + 1).map((point) => ({ ...point, width: height, height }))
-    }
-  }))
+  const sampleCount = Math.ceil(width / SAMPLE_SPACING) + 1
+  const positions = lines.flatMap((line) => listSampleRuns(line, sampleCount))
+    .filter(isStraight)
+    .map((samples) => createLinePosition(samples, height))
   return sortByRadius(positions, viewport)
 }
 

@@ -32,12 +32,12 @@ test('a map has the format and size that MAP_IMAGE declares', async () => {
   assert.deepEqual([width, height], [MAP_IMAGE.width * MAP_IMAGE.pixelRatio, MAP_IMAGE.height * MAP_IMAGE.pixelRatio])
 })
 
-for (const [description, lat, lng, surface] of [
-  ['latitude 0, longitude 0', 0, 0, 'water'],
-  ['the North Pole', 90, 0, 'water'],
-  ['the South Pole', -90, 0, 'ice'],
-  ['longitude 180', 67.5, 180, 'land'],
-  ['longitude -180', 67.5, -180, 'land']
+for (const { description, lat, lng, surface } of [
+  { description: 'latitude 0, longitude 0', lat: 0, lng: 0, surface: 'water' },
+  { description: 'the North Pole', lat: 90, lng: 0, surface: 'water' },
+  { description: 'the South Pole', lat: -90, lng: 0, surface: 'ice' },
+  { description: 'longitude 180', lat: 67.5, lng: 180, surface: 'land' },
+  { description: 'longitude -180', lat: 67.5, lng: -180, surface: 'land' }
 ]) {
   test(`the map of ${description} shows the pin with ${surface} on both sides`, async () => {
     const map = await worldRenderer.renderMap({ lat, lng, accuracyM: null })
