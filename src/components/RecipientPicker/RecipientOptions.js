@@ -1,6 +1,5 @@
 import { formatPhoneNumber } from '@sitereel/contract'
-import { StyleSheet } from 'react-native'
-import { FlatList } from 'react-native-gesture-handler'
+import { FlatList, StyleSheet } from 'react-native'
 import { spacing } from '../../theme/index.js'
 import { Avatar, Checkbox, Divider, IconDisc, ListRow, Text } from '../ui/index.js'
 

@@ -65,6 +65,14 @@ test('a camera that stops by itself asks before sending', async () => {
   expect(server.listCalls('POST /reports/:id/complete')).toEqual([])
 })
 
+test('a link that opens another screen asks before sending', async () => {
+  const { navigate } = await renderRecordingApp()
+
+  await navigate('/subscription')
+
+  expect(await screen.findByText('Recording interrupted')).toBeOnTheScreen()
+})
+
 test('a recordAsync that rejects after Stop asks before sending', async () => {
   allowConsoleErrors()
   fakeCamera.endOutcome = 'reject'

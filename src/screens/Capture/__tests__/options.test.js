@@ -24,10 +24,10 @@ test('chips show full names when first names are equal', async () => {
 
 test('the Add button shows the recipient count when the chips overflow', async () => {
   await renderSignedInApp({ recipients: [PRIYA, TOM] })
-  const chip = await screen.findByText('Priya')
+  const chipList = await screen.findByTestId('recipient-chips')
 
-  await fireEvent(chip, 'layout', { nativeEvent: { layout: { width: 100 } } })
-  await fireEvent(chip, 'contentSizeChange', 240)
+  await fireEvent(chipList, 'layout', { nativeEvent: { layout: { width: 100 } } })
+  await fireEvent(chipList, 'contentSizeChange', 240)
 
   expect(screen.getByRole('button', { name: 'Add recipient' })).toHaveTextContent(/2$/)
 })

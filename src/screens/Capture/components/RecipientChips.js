@@ -30,6 +30,7 @@ export function RecipientChips ({ recipients, onAdd, onRemove }) {
     <View style={styles.row}>
       <ScrollView
         horizontal
+        testID='recipient-chips'
         showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
         onContentSizeChange={(width) => setContentWidth(width)}
