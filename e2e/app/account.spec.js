@@ -3,7 +3,7 @@ import {
   createAccount, getButton, getField, getHeading, openApp, openTab, PRIYA, setTrialDaysLeft
 } from '../support/app.js'
 import { expect, test } from '../support/fixtures.js'
-import { recordReport } from './recordReport.js'
+import { recordReport } from '../support/recordReport.js'
 
 test('acceptance check 10: after the trial, Record opens Subscription and a purchase allows recording', async ({ page, server }) => {
   const account = await createAccount(server, { recipients: [PRIYA] })

@@ -31,5 +31,5 @@ export function TabsLayout () {
 
 const createStyles = ({ colors }) => StyleSheet.create({
   footer: { backgroundColor: colors.background },
-  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm }
+  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm }
 })
