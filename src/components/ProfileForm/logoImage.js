@@ -7,7 +7,7 @@ import { formatSize } from '../../utils/formatSizes.js'
 const MAX_DIMENSIONS = { maxWidth: 960, maxHeight: 320 }
 const HEIF_MIME_TYPES = ['image/heic', 'image/heif']
 
-export const LOGO_SIZE_LIMIT_TEXT = `${MAX_LOGO_BYTES / 1024 ** 2} MB`
+export const LOGO_SIZE_LIMIT_TEXT = `${MAX_LOGO_BYTES / 1024 ** 2}\u00a0MB`
 
 /** Returns the asset that the user picks from the photo library, or null on cancellation. */
 export async function pickImage () {
