@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import { once } from 'node:events'
 import { mkdtemp, rm } from 'node:fs/promises'
-import { createServer } from 'node:net'
+import { connect, createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { pathToFileURL } from 'node:url'
@@ -28,10 +28,15 @@ export function runAdminQuery (text, values) {
   return runQuery(getDatabaseUrl('postgres'), text, values)
 }
 
+/**
+ * Leaves a closed connection on the port in TIME_WAIT. For a minute the kernel then gives the port to no
+ * other test that listens on port 0, while a server that names it can still bind it.
+ */
 export async function findFreePort () {
-  const server = createServer().listen(0, '127.0.0.1')
+  const server = createServer((socket) => socket.end()).listen(0, '127.0.0.1')
   await once(server, 'listening')
   const { port } = server.address()
+  await once(connect(port, '127.0.0.1').resume(), 'close')
   await once(server.close(), 'close')
   return port
 }
