@@ -12,6 +12,7 @@ import { ignoreContentTypeOfEmptyBody } from './http/emptyBody.js'
 import { sendJsonError } from './http/errors.js'
 import { registerHealthRoutes } from './http/healthRoutes.js'
 import { documentAuthenticatedRoute, registerOpenApi } from './http/openApi.js'
+import { rewriteMalformedReportUrl } from './pages/malformedUrls.js'
 import { registerPageRoutes } from './pages/routes.js'
 import { registerRecipientRoutes } from './recipients/routes.js'
 import { registerReportRoutes } from './reports/routes.js'
@@ -58,6 +59,7 @@ export function buildApp (dependencies, plugins = []) {
     loggerInstance: dependencies.logger,
     trustProxy: dependencies.config.trustProxy,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    rewriteUrl: rewriteMalformedReportUrl,
     frameworkErrors: sendJsonError
   })
   app.setValidatorCompiler(validatorCompiler)

@@ -9,6 +9,7 @@ import { createTestEnvironment, runAdminQuery } from './testEnvironment.js'
 export async function createDeployment () {
   const environment = await createTestEnvironment()
   const servers = []
+  const killServers = () => Promise.all(servers.map((server) => server.stop('SIGKILL')))
 
   return {
     ...environment,
@@ -17,9 +18,9 @@ export async function createDeployment () {
       servers.push(server)
       return server
     },
-    killServers: () => Promise.all(servers.map((server) => server.stop('SIGKILL'))),
+    killServers,
     async close () {
-      await this.killServers()
+      await killServers()
       await environment.close()
     }
   }

@@ -1,7 +1,6 @@
 import { EventEmitter, once } from 'node:events'
 import { PassThrough } from 'node:stream'
 import { waitUntil } from '../../test-support/waitUntil.js'
-import { listReportObjects } from '../src/reports/reportFiles.js'
 import { splitIntoSegments } from './reports.js'
 
 /** Holds the next call of `object[methodName]` until `resume()`. `called` resolves when that call is made. */
@@ -37,13 +36,4 @@ export async function startFileUpload (client, report, video) {
       return outcome
     }
   }
-}
-
-/** Inverts one bit of the stored object of segment `index`. */
-export async function corruptSegment ({ database, objectStore }, reportId, index) {
-  const { objectKey } = (await listReportObjects(database, reportId, 'original'))[index]
-  const bytes = await objectStore.getObject(objectKey)
-  bytes[bytes.length >> 1] ^= 1
-  await objectStore.deleteObject(objectKey)
-  await objectStore.putObject(objectKey, bytes)
 }

@@ -24,7 +24,7 @@ export async function createTestBucket () {
     storageUrl: `s3://${bucket}`,
     awsVariables: AWS_VARIABLES,
     async close () {
-      const store = createS3Store(bucket)
+      const store = await createS3Store(bucket)
       await pMap(store.listObjects(), ({ objectKey }) => store.deleteObject(objectKey), { concurrency: 16 })
       await client.deleteBucket({ Bucket: bucket })
     }

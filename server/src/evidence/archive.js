@@ -1,6 +1,6 @@
+import { hash } from 'node:crypto'
 import { ZipFile } from 'yazl'
 import { openReportFile } from '../reports/reportFiles.js'
-import { computeSha256 } from '../storage/hashes.js'
 import { renderArchivedPage } from './archivedPage.js'
 import { renderReadme } from './readme.js'
 import { getPublicKeyPem } from './signingKey.js'
@@ -15,7 +15,7 @@ async function createDocuments (dependencies, report, videoName) {
     'signing-key.pem': Buffer.from(await getPublicKeyPem(dependencies))
   }
   const checksumLines = [`${report.sha256}  ${videoName}\n`]
-  for (const [name, bytes] of Object.entries(documents)) checksumLines.push(`${await computeSha256(bytes)}  ${name}\n`)
+  for (const [name, bytes] of Object.entries(documents)) checksumLines.push(`${hash('sha256', bytes)}  ${name}\n`)
   return { ...documents, SHA256SUMS: Buffer.from(checksumLines.join('')) }
 }
 

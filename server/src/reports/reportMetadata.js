@@ -22,5 +22,7 @@ export function toMetadataColumns (fields) {
 /** Ignores `durationS`, which the probe replaces, and the recipients that a resend has added since. */
 export function hasSameMetadata (report, fields) {
   const serialize = (metadata) => JSON.stringify(toMetadataColumns({ ...metadata, durationS: null, recipientIds: [] }))
-  return serialize(report) === serialize(fields) && fields.recipientIds.every((id) => report.recipientIds.includes(id))
+  return report.mode === fields.mode &&
+    serialize(report) === serialize(fields) &&
+    fields.recipientIds.every((id) => report.recipientIds.includes(id))
 }

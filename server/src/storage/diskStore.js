@@ -1,4 +1,4 @@
-import { mkdir, open, readdir, readFile, stat, unlink } from 'node:fs/promises'
+import { access, constants, mkdir, open, readdir, readFile, stat, unlink } from 'node:fs/promises'
 import path from 'node:path'
 
 const SHARD_NAME_LENGTH = 2
@@ -41,6 +41,7 @@ async function writeNewFile (filePath, chunks) {
 /** Stores each object as a file, in a subdirectory named by the first characters of its key. */
 export async function createDiskStore (rootDirectory) {
   await mkdir(rootDirectory, { recursive: true })
+  await access(rootDirectory, constants.W_OK)
   const getObjectPath = (objectKey) => path.join(rootDirectory, objectKey.slice(0, SHARD_NAME_LENGTH), objectKey)
 
   return {

@@ -4,12 +4,14 @@ const CONNECTION_TIMEOUT_MS = 5000
 const SOCKET_TIMEOUT_MS = 15_000
 
 /** The SDK reads the endpoint, region and credentials from the standard AWS_* variables. */
-export function createS3Store (bucket) {
+export async function createS3Store (bucket) {
   const client = new S3({
     // Self-hosted S3 servers rarely have a DNS name per bucket.
     forcePathStyle: true,
     requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: SOCKET_TIMEOUT_MS }
   })
+  // Fails at startup on a wrong bucket, region or credential. Unlike HeadBucket, its error states the reason.
+  await client.listObjectsV2({ Bucket: bucket, MaxKeys: 1 })
 
   return {
     async putObject (objectKey, chunks) {

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto'
 import { SEGMENT_SIZE_BYTES_BY_MODE } from '@sitereel/contract'
 import pMap from 'p-map'
+import { createValidationError } from '../http/errors.js'
 import { hasDigest } from '../reports/reportDigest.js'
 import { createReportObjectWriter } from '../reports/reportFiles.js'
 import { acceptVideo } from './acceptVideo.js'
@@ -15,6 +16,9 @@ async function * readAndHash (bodyStream, hash) {
       hash.update(chunk)
       yield chunk
     }
+  } catch (error) {
+    // A phone that loses its signal is no fault of the server, so this is not logged as one.
+    throw createValidationError({ body: `is incomplete: ${error.message}` })
   } finally {
     // Discards the rest after an error: many clients read the response only once they have sent the whole body.
     bodyStream.resume()

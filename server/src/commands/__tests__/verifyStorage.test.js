@@ -3,7 +3,7 @@ import { afterEach, beforeEach, test } from 'node:test'
 import { sql } from 'kysely'
 import { signIn, uploadLogo } from '../../../test-support/accounts.js'
 import { runCommand } from '../../../test-support/cli.js'
-import { corruptSegment } from '../../../test-support/faults.js'
+import { corruptStoredObject } from '../../../test-support/pages.js'
 import { createPublishedReport, generateThreeSegmentVideo, listObjectKeys } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 import { listReportObjects } from '../../reports/reportFiles.js'
@@ -29,7 +29,7 @@ test('verify-storage exits 1 and names only the report of a corrupted object', a
   await createPublishedReport(server)
   const { report } = await createPublishedReport(server)
   const objectKey = await getObjectKey(report, 'original')
-  await corruptSegment(server.dependencies, report.id, 0)
+  await corruptStoredObject(server, report, { kind: 'original', index: 0 })
 
   const result = await runCommand(server, ['verify-storage'])
 

@@ -28,6 +28,7 @@ for (const { client, report, video } of [processing, published]) {
       'PUT of a segment': () => client.put(`${path}/segments/0`, video),
       'PUT of the file': () => client.put(`${path}/file`, video),
       'POST with another job name': () => client.post('/reports', { ...body, jobName: 'Edited' }),
+      'POST with another mode': () => client.post('/reports', { ...body, mode: 'live' }),
       'POST with another time': () => client.post('/reports', { ...body, recordedAt: '2020-01-01T00:00:00Z' }),
       'POST with another recipient': () => client.post('/reports', { ...body, recipientIds: [randomUUID()] }),
       'POST with another digest': () => client.post('/reports', { ...body, ...OTHER_DIGEST }),

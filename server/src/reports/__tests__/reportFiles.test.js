@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers'
 import { after, test } from 'node:test'
 import { SEGMENT_SIZE_BYTES_BY_MODE } from '@sitereel/contract'
 import { signIn } from '../../../test-support/accounts.js'
-import { corruptSegment } from '../../../test-support/faults.js'
+import { corruptStoredObject } from '../../../test-support/pages.js'
 import { createCompletedReport, generateThreeSegmentVideo } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 import { CorruptObjectError } from '../../storage/encryptedObjects.js'
@@ -50,7 +50,7 @@ test('a range read fetches only the segments that it covers', async (t) => {
 
 test('a range read fails when its segment is altered outside the range', async () => {
   const { report, source } = await openNewReport()
-  await corruptSegment(dependencies, report.id, 0)
+  await corruptStoredObject(server, report, { kind: 'original', index: 0 })
 
   await assert.rejects(buffer(source.createReadStream({ start: 0, end: 1 })), CorruptObjectError)
 })

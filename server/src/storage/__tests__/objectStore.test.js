@@ -45,6 +45,12 @@ for (const { name, createStorage, skip } of [
       assert.ok(bytes.equals(await store.getObject(objectKey)))
     })
 
+    test('stores an array of Buffers as their concatenation', async () => {
+      const objectKey = await putNewObject([Buffer.from('one '), Buffer.alloc(0), Buffer.from('object')])
+
+      assert.equal(String(await store.getObject(objectKey)), 'one object')
+    })
+
     test('returns null for an absent key', async () => {
       assert.equal(await store.getObject(randomUUID()), null)
     })
@@ -86,3 +92,20 @@ for (const { name, createStorage, skip } of [
     })
   })
 }
+
+describe('an S3 store whose bucket is gone', { skip: S3_SKIP_REASON }, () => {
+  let bucket, store
+  before(async () => {
+    bucket = await createTestBucket()
+    store = await createObjectStore(bucket.storageUrl)
+    await bucket.close()
+  })
+
+  test('is unavailable, rather than missing each object', async () => {
+    await assert.rejects(store.getObject(randomUUID()), { code: 'service_unavailable' })
+  })
+
+  test('cannot be opened', async () => {
+    await assert.rejects(createObjectStore(bucket.storageUrl), { name: 'NoSuchBucket' })
+  })
+})

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { randomBytes } from 'node:crypto'
 import { after, test } from 'node:test'
 import { signIn } from '../../../test-support/accounts.js'
-import { corruptSegment } from '../../../test-support/faults.js'
+import { corruptStoredObject } from '../../../test-support/pages.js'
 import {
   createReport, createUploadedReport, generateThreeSegmentVideo, getDigest, getReport, hashBytes, uploadSegments
 } from '../../../test-support/reports.js'
@@ -69,7 +69,7 @@ test('a segment of the wrong length is missing', async () => {
 
 test('a segment that the store has damaged is missing', async () => {
   const report = await createUploadedReport(client, video)
-  await corruptSegment(server.dependencies, report.id, 1)
+  await corruptStoredObject(server, report, { kind: 'original', index: 1 })
 
   assert.deepEqual((await postComplete(report)).body.missingSegmentIndexes, [1])
 })
