@@ -33,3 +33,11 @@ test('a portrait video and the title fit on a phone\'s first screen', async ({ p
   await expect(getVideo(page)).toBeInViewport({ ratio: 1 })
   await expect(page.getByRole('heading', { level: 1 })).toBeInViewport()
 })
+
+test('the whole video is on the first screen of a phone in landscape', async ({ page, server }) => {
+  await page.setViewportSize({ width: 844, height: 340 })
+
+  await openPublishedReport(page, server, { jobName: '14 Mill Lane' })
+
+  await expect(getVideo(page)).toBeInViewport({ ratio: 1 })
+})

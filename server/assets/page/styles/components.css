@@ -84,7 +84,7 @@
 .facts > div { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 8px; padding-block: 10px; }
 .facts > div + div { border-top: 1px solid var(--border); }
 .facts dt { color: var(--text-secondary); }
-.facts dd { font-weight: 600; }
+.facts dd { margin-inline-start: auto; font-weight: 600; }
 
 .notice {
   display: flex;

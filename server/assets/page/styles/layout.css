@@ -71,7 +71,8 @@ main { flex: 1; }
 .status-message { color: var(--text-secondary); text-wrap: pretty; }
 .status > .card > .button, .status .comment-form { margin-top: 16px; }
 
-@media (min-width: 700px), print {
+/* A phone in landscape is wide enough, but its video would start below the first screen. */
+@media (min-width: 700px) and (min-height: 480px), (min-width: 960px), print {
   body { --gutter: 24px; }
   .site-header { gap: 14px; min-height: 76px; border-bottom: 1px solid var(--border); }
   .site-header .button { display: inline-flex; }
@@ -98,7 +99,11 @@ main { flex: 1; }
   }
 }
 
-@media screen and (min-width: 700px) and (max-width: 959.98px) {
+@media screen and (orientation: landscape) and (max-height: 479.98px) {
+  .player video { max-height: calc(100vh - 60px); max-height: calc(100svh - 60px); }
+}
+
+@media screen and (min-width: 660px) and (max-width: 959.98px) {
   .details { grid-template-columns: 1fr 1fr; }
   .details > .card { justify-content: space-between; }
   .details:not(:has(.map)) .integrity { grid-area: 1 / 2 / span 3; }

@@ -6,8 +6,8 @@
   .screen-only { display: none !important; }
 
   .site-header { min-height: 0; padding-block: 0 10px; }
-  .logo { max-height: 44px; }
-  .share-link { max-width: 60%; text-align: end; }
+  .logo { max-width: 22%; max-height: 44px; }
+  .share-link { max-width: 42%; text-align: end; }
   .share-link strong { display: block; color: var(--text); font-size: 1rem; font-weight: 600; }
   .share-link code { font-size: 0.72rem; }
   .qr-code { flex: none; width: 22mm; height: 22mm; }
