@@ -63,6 +63,16 @@ test('after a lost response, trying again posts the kept text once', async ({ pa
   await expect(page.getByText('Comment not posted')).toBeHidden()
 })
 
+test('a comment on a report that was removed meanwhile says so, and the text is kept', async ({ page, server }) => {
+  const { client } = await openPublishedReport(page, server)
+  await client.delete('/me')
+
+  await submitComment(page, { body: 'Flashing looks fine.' })
+
+  await expect(page.getByText('This report is no longer available.')).toBeVisible()
+  await expect(getField(page, 'Comment')).toHaveValue('Flashing looks fine.')
+})
+
 test('any script and markup show as typed', async ({ page, server }) => {
   await openPublishedReport(page, server)
 

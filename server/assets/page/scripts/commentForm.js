@@ -1,4 +1,5 @@
 const REQUEST_TIMEOUT_MS = 20_000
+const REPORT_GONE_STATUS_CODES = [404, 410]
 const SERVER_RENDERED_IDS = ['comment-thread', 'author-name-error', 'body-error', 'comment-failure']
 
 function updateCharacterCount (form) {
@@ -19,12 +20,21 @@ function applyResponsePage (form, responsePage) {
   form.querySelector('[aria-invalid=true]')?.focus()
 }
 
+function showFailure (form, message) {
+  const notice = form.querySelector('template').content.cloneNode(true)
+  notice.querySelector('p').textContent = message
+  form.querySelector('#comment-failure').replaceChildren(notice)
+}
+
 async function postComment (form) {
   const response = await fetch(form.action, {
     method: 'POST',
     body: new URLSearchParams(new FormData(form)),
     signal: AbortSignal.timeout?.(REQUEST_TIMEOUT_MS) // Absent before Safari 16.
   })
+  if (REPORT_GONE_STATUS_CODES.includes(response.status)) {
+    return showFailure(form, 'This report is no longer available. Contact the sender instead.')
+  }
   const responsePage = new DOMParser().parseFromString(await response.text(), 'text/html')
   if (!responsePage.getElementById('comment-thread')) {
     throw new Error(`the response with status ${response.status} is not the report page`)
@@ -43,15 +53,14 @@ function setSubmitting (form, isSubmitting) {
 }
 
 async function submitForm (form) {
-  const failure = form.querySelector('#comment-failure')
-  failure.replaceChildren()
+  form.querySelector('#comment-failure').replaceChildren()
   form.querySelector('[role=status]').textContent = ''
   setSubmitting(form, true)
   try {
     await postComment(form)
   } catch (error) {
     console.error(error)
-    failure.replaceChildren(form.querySelector('template').content.cloneNode(true))
+    showFailure(form, 'Your text is still here. Try again.')
   }
   setSubmitting(form, false)
 }
