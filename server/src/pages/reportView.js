@@ -43,7 +43,8 @@ function createLocationView ({ lat, lng, accuracyM, isLocationMocked }) {
     coordinates,
     // Map apps do not parse the typographic minus sign.
     plainCoordinates: coordinates.replaceAll('−', '-'),
-    accuracy: accuracyM === null ? 'Accuracy unknown' : `Accurate to ±${Math.ceil(accuracyM).toLocaleString('en')} m`,
+    // Android gives 0 for a position without an accuracy.
+    accuracy: accuracyM ? `Accurate to ±${Math.ceil(accuracyM).toLocaleString('en')} m` : 'Accuracy unknown',
     isMocked: isLocationMocked
   }
 }

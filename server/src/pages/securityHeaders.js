@@ -9,6 +9,8 @@ const HELMET_OPTIONS = {
     useDefaults: false,
     directives: {
       defaultSrc: [SELF],
+      // Some versions of Safari load the icons of their own video controls from data: URLs.
+      imgSrc: [SELF, 'data:'],
       // "Check a file" hashes with WebAssembly.
       scriptSrc: [SELF, "'wasm-unsafe-eval'"],
       objectSrc: [NONE],

@@ -7,9 +7,12 @@ function copyText (text) {
     readOnly: true,
     className: 'visually-hidden'
   })
-  textarea.style.position = 'fixed'
+  // Inside the viewport, so that selecting it does not scroll the page.
+  Object.assign(textarea.style, { position: 'fixed', top: 0 })
   document.body.append(textarea)
   textarea.select()
+  // On iOS, select() alone can leave the selection empty.
+  textarea.setSelectionRange(0, text.length)
   const isCopied = document.execCommand('copy')
   textarea.remove()
   return isCopied

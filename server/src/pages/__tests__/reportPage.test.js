@@ -78,6 +78,12 @@ test('latitude 0 and longitude 0 show a map, coordinates and accuracy', async ()
   assert.match(html, /Accurate to ±5 m/)
 })
 
+test('an accuracy of 0 m is shown as unknown', async () => {
+  const { html } = await getPublishedPage({ lat: 53.8, lng: -1.55, accuracyM: 0 })
+
+  assert.match(html, /Accuracy unknown/)
+})
+
 test('a report without a location says "Location not provided"', async () => {
   const { html } = await getPublishedPage()
 
@@ -115,4 +121,10 @@ test('the page does not upgrade its requests to HTTPS', async () => {
   const { headers } = await getPublishedPage()
 
   assert.doesNotMatch(headers['content-security-policy'], /upgrade-insecure-requests/)
+})
+
+test('the page allows the data: icons of Safari\'s video controls', async () => {
+  const { headers } = await getPublishedPage()
+
+  assert.match(headers['content-security-policy'], /img-src 'self' data:/)
 })
