@@ -9,6 +9,7 @@ Received  ${formatUtcTimestamp(report.receivedAt)}
 Server    ${publicUrl}
 
 To read the report and watch the video, unzip this pack and open report.html.
+If the video does not play there, open ${videoName} in a video player.
 Keep the files together. They can still be checked after the report page expires.
 
 
@@ -25,7 +26,8 @@ report.html      The report page, with its comments at the time of this download
 HOW TO CHECK IT
 
 Run these commands in the unzipped folder. You need sha256sum and OpenSSL 3.
-On a Mac, "shasum -a 256" does the job of sha256sum. On Windows, use Git Bash.
+On Windows, Git Bash has both. On a Mac, use "shasum -a 256" for sha256sum, and
+run "brew install openssl" first: the built-in openssl cannot do step 2.
 
 1. Check that no file is damaged. Every line must end in "OK".
 
