@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { pathToFileURL } from 'node:url'
+import { changeOneByte, extractArchive } from '../../server/test-support/evidence.js'
 import { generateVideo } from '../../server/test-support/media.js'
-import { changeOneByte, extractArchive } from '../../server/test-support/pages.js'
 import { createPublishedReport } from '../../server/test-support/reports.js'
 import { getButton, getField } from '../support/app.js'
 import { expect, test } from '../support/fixtures.js'

@@ -62,7 +62,8 @@ export const OPENER_BY_PAGE_STATE = {
       }
     })
     const jobName = 'Flat 14b, The Old Corn Exchange, Mill Lane – slipped slates, cracked flashing and water damage above the north stairwell'
-    const { report } = await createPublishedReport(server, { client, jobName, timeZone: 'Asia/Kathmandu', lat: -33.9, lng: -170.1 })
+    const fields = { client, jobName, timeZone: 'Asia/Kathmandu', lat: -33.9, lng: -170.1 }
+    const { report } = await createPublishedReport(server, fields)
     for (const comment of UNUSUAL_COMMENTS) await postComment(server, report, comment)
     await page.goto(report.shareUrl)
   },

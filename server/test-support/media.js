@@ -3,7 +3,6 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
-import sharp from 'sharp'
 
 export const execFileAsync = promisify(execFile)
 
@@ -80,8 +79,4 @@ export async function generateVideo ({
   })
   if (rotation !== 0) writeRotation(video, rotation)
   return video
-}
-
-export function generateLogo () {
-  return sharp({ create: { width: 64, height: 64, channels: 4, background: 'teal' } }).png().toBuffer()
 }

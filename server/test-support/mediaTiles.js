@@ -17,11 +17,14 @@ const TILE_LAYERS = [
   }
 ]
 
+const encodeCommand = (name, count) => COMMANDS[name] | (count << 3)
+const encodeZigzag = (value) => (value << 1) ^ (value >> 31)
+
 function encodeGeometry ({ type, points }) {
-  const encodeCommand = (name, count) => COMMANDS[name] | (count << 3)
-  const [start, ...steps] = points.map((point, index) =>
-    point.map((value, axis) => value - (points[index - 1]?.[axis] ?? 0)).map((delta) => (delta << 1) ^ (delta >> 31))
-  )
+  const [start, ...steps] = points.map(([x, y], index) => {
+    const [previousX, previousY] = points[index - 1] ?? [0, 0]
+    return [encodeZigzag(x - previousX), encodeZigzag(y - previousY)]
+  })
   const line = [encodeCommand('moveTo', 1), ...start, encodeCommand('lineTo', steps.length), ...steps.flat()]
   return type === 'Polygon' ? [...line, encodeCommand('closePath', 1)] : line
 }
@@ -62,6 +65,7 @@ export function generateStreetArchive ({ zoom, column, row, version = '4.0.0' })
   const leafDirectories = Buffer.alloc(0)
   const sections = [rootDirectory, Buffer.from(JSON.stringify({ version })), leafDirectories, tile]
 
+  // The byte offsets are those of the PMTiles 3 specification.
   const header = Buffer.alloc(HEADER_BYTES)
   header.write('PMTiles\x03')
   let sectionOffset = HEADER_BYTES

@@ -1,8 +1,6 @@
-import { readFile, writeFile } from 'node:fs/promises'
-import path from 'node:path'
 import { addSeconds } from 'date-fns/addSeconds'
 import { listReportObjects } from '../src/reports/reportFiles.js'
-import { execFileAsync } from './media.js'
+import { changeOneByte } from './evidence.js'
 import { buildReportBody, getDigest, waitUntilPublished } from './reports.js'
 
 /** Publishes a report from a phone whose clock is `clockOffsetS` ahead of the server's. */
@@ -19,22 +17,6 @@ export async function createReportWithClockOffset (server, clockOffsetS, { clien
 export function postComment (server, report, fields, options) {
   const form = new URLSearchParams({ authorName: 'Tom Reeve', body: 'Is the batten sound?', ...fields })
   return server.client.post(`${report.shareUrl}/comments`, form, options)
-}
-
-export async function extractArchive (archive, directory) {
-  await writeFile(path.join(directory, 'evidence.zip'), archive)
-  await execFileAsync('unzip', ['-q', 'evidence.zip', '-d', 'evidence'], { cwd: directory })
-  return path.join(directory, 'evidence')
-}
-
-export function changeOneByte (bytes) {
-  const changedBytes = Buffer.from(bytes)
-  changedBytes[Math.floor(bytes.length / 2)] ^= 1
-  return changedBytes
-}
-
-export async function changeOneByteOfFile (filePath) {
-  await writeFile(filePath, changeOneByte(await readFile(filePath)))
 }
 
 export async function corruptStoredObject ({ database, dependencies: { objectStore } }, report, { kind, index }) {

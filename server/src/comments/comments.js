@@ -39,7 +39,8 @@ async function assertBelowCommentLimit (transaction, reportId) {
     .executeTakeFirst()
   if (commentCount >= MAX_COMMENTS_PER_REPORT) {
     const limit = MAX_COMMENTS_PER_REPORT.toLocaleString('en')
-    throw new ApiError('limit_exceeded', `This report has reached its limit of ${limit} comments. Contact the sender instead.`)
+    const message = `This report has reached its limit of ${limit} comments. Contact the sender instead.`
+    throw new ApiError('limit_exceeded', message)
   }
 }
 

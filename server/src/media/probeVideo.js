@@ -69,7 +69,8 @@ export async function probeVideo (source) {
     return await describeInput(input)
   } catch (error) {
     // The app retries a storage fault, whereas unsupported_video fails the report.
-    throw readError ?? new ApiError('unsupported_video', `the file is not an MP4 or QuickTime video: ${error.message}`, { cause: error })
+    if (readError) throw readError
+    throw new ApiError('unsupported_video', `the file is not an MP4 or QuickTime video: ${error.message}`, { cause: error })
   } finally {
     input.dispose()
   }

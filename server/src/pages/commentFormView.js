@@ -8,6 +8,7 @@ const submittedValuesSchema = z.object({
   videoTimeS: videoTimeSchema.catch(null)
 })
 
+/** The message for the form's notice. Errors of `authorName` and `body` show beside their fields instead. */
 function getFailureMessage (apiError) {
   return apiError?.fields ? apiError.fields.videoTimeS : apiError?.message
 }

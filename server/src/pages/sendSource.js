@@ -10,7 +10,8 @@ function getRequestedRange (headers, { sizeBytes, etag }) {
   const header = headers.range.replace(/^bytes=-(\d+)$/, (_, length) => `bytes=-${Math.min(length, sizeBytes)}`)
   const ranges = parseRange(sizeBytes, header, { combine: true })
   if (ranges === UNSATISFIABLE_RANGE) return UNSATISFIABLE_RANGE
-  return ranges.length === 1 ? ranges[0] : null
+  // A malformed header is a negative number here.
+  return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : null
 }
 
 /** Answers a GET or HEAD request with a stored file, honouring Range, If-Range and If-None-Match. */

@@ -18,7 +18,8 @@ describe('after rotate-master-key', () => {
     ({ report, video } = await createPublishedReport(server))
     await runCommand(server, ['rotate-master-key'], { NEW_MASTER_KEY: newMasterKey })
     const { config, logger } = server.dependencies
-    restartedDependencies = await createDependencies({ ...config, masterKey: Buffer.from(newMasterKey, 'base64') }, { logger })
+    const masterKey = Buffer.from(newMasterKey, 'base64')
+    restartedDependencies = await createDependencies({ ...config, masterKey }, { logger })
   })
 
   after(async () => {

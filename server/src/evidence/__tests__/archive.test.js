@@ -4,13 +4,13 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { after, test } from 'node:test'
+import { SEGMENT_SIZE_BYTES_BY_MODE } from '@sitereel/contract'
+import { changeOneByteOfFile, extractArchive } from '../../../test-support/evidence.js'
 import { execFileAsync, generateVideo } from '../../../test-support/media.js'
-import { changeOneByteOfFile, extractArchive, postComment } from '../../../test-support/pages.js'
+import { postComment } from '../../../test-support/pages.js'
 import { createPublishedReport } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 import { createEvidenceArchive } from '../archive.js'
-
-const MIB = 1024 * 1024
 
 const server = await startTestServer()
 const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'sitereel-evidence-'))
@@ -80,9 +80,9 @@ test('report.html embeds the map and the comments, and loads only the video besi
 test('HEAD gives the size of the archive', async () => {
   const { body } = await server.client.get(`${report.shareUrl}/evidence.zip`)
 
-  const { headers } = await fetch(`${report.shareUrl}/evidence.zip`, { method: 'HEAD' })
+  const { headers } = await server.client.head(`${report.shareUrl}/evidence.zip`)
 
-  assert.equal(headers.get('content-length'), String(body.length))
+  assert.equal(headers['content-length'], String(body.length))
 })
 
 test('the archive reads only a bounded number of segments ahead of its consumer', async (context) => {
@@ -97,7 +97,7 @@ test('the archive reads only a bounded number of segments ahead of its consumer'
   const consumedArchive = await createEvidenceArchive(server.dependencies, row)
   await once(consumedArchive.stream.resume(), 'end')
 
-  const segmentCount = Math.ceil(largeVideo.length / MIB)
+  const segmentCount = Math.ceil(largeVideo.length / SEGMENT_SIZE_BYTES_BY_MODE.hq)
   const idleReadCount = getObject.mock.callCount() - segmentCount
   assert.ok(idleReadCount < segmentCount / 2, `the idle archive read ${idleReadCount} of ${segmentCount} segments`)
 })

@@ -10,14 +10,14 @@ import { getPublicKeyPem, getSigningKey } from '../signingKey.js'
 const server = await startTestServer()
 after(() => server.close())
 
-const fetchBytes = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer())
+const fetchBytes = async (url) => (await server.client.get(url)).bytes
 
 test('concurrent first uses agree on one signing key', async () => {
   await server.database.deleteFrom('signingKeys').execute()
 
-  const [first, second] = await Promise.all([server.dependencies, server.dependencies].map(getPublicKeyPem))
+  const publicKeys = await Promise.all([getPublicKeyPem(server.dependencies), getPublicKeyPem(server.dependencies)])
 
-  assert.equal(first, second)
+  assert.equal(publicKeys[0], publicKeys[1])
 })
 
 test('the database does not hold the private key in plain form', async () => {

@@ -5,6 +5,8 @@ import { createBufferSource, createFailingSource } from '../../../test-support/m
 import { PLAYABLE_DURATION_S, TRUNCATED_VIDEOS } from '../../../test-support/mediaTruncation.js'
 import { probeVideo } from '../probeVideo.js'
 
+const INDEX_FIRST = { outputArguments: ['-movflags', 'faststart'] }
+
 const probeBytes = (bytes) => probeVideo(createBufferSource(bytes))
 
 test('probeVideo describes an H.264 recording', async () => {
@@ -71,7 +73,7 @@ for (const [description, generate] of [
   ['zeros', () => Buffer.alloc(100_000)],
   ['an audio file', () => generateVideo({ outputArguments: ['-vn'] })],
   ['a recording without an index', async () => truncateAtBox(await generateVideo(), 'moov')],
-  ['an index without samples', async () => truncateAtBox(await generateVideo({ outputArguments: ['-movflags', 'faststart'] }), 'mdat')]
+  ['an index without samples', async () => truncateAtBox(await generateVideo(INDEX_FIRST), 'mdat')]
 ]) {
   test(`probeVideo rejects ${description} with unsupported_video`, async () => {
     await assert.rejects(probeBytes(await generate()), { code: 'unsupported_video' })

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
+import { millisecondsInDay } from 'date-fns/constants'
 import sharp from 'sharp'
-import { signIn } from '../../../test-support/accounts.js'
-import { generateLogo } from '../../../test-support/media.js'
+import { signIn, uploadLogo } from '../../../test-support/accounts.js'
 import { createCompletedReport, createPublishedReport } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 
@@ -11,7 +11,7 @@ after(() => server.close())
 
 async function signInWithLogo () {
   const account = await signIn(server, { companyName: 'Alder Roofing' })
-  await account.client.put('/me/logo', await generateLogo(), { headers: { 'content-type': 'image/png' } })
+  await uploadLogo(account.client)
   return account
 }
 
@@ -45,10 +45,11 @@ test('a page keeps its logo after the sender removes it', async () => {
   assert.equal((await server.client.get(`${report.shareUrl}/logo`)).statusCode, 200)
 })
 
-test('a report published after the trial shows the company name and no logo', async () => {
-  const { client, user } = await signInWithLogo()
+test('a report published after the trial shows the company name and no logo', async (context) => {
+  const { client } = await signInWithLogo()
   const { report } = await createCompletedReport(server, { client })
-  await server.database.updateTable('entitlements').set({ trialEndsAt: new Date(0) }).where('userId', '=', user.id).execute()
+  server.clock.advance(31 * millisecondsInDay)
+  context.after(() => server.clock.reset())
 
   await server.drainJobs()
 

@@ -24,13 +24,13 @@ test('GET /video returns an H.264 upload byte for byte', async () => {
   assert.ok(response.body.equals(video))
 })
 
-for (const [description, range, start, end] of [
-  ['the first two bytes', '0-1', 0, 1],
-  ['a suffix', '-100', video.length - 100, lastOffset],
-  ['a suffix longer than the file', '-999999999', 0, lastOffset],
-  ['an open end', `${boundary}-`, boundary, lastOffset],
-  ['bytes across a segment boundary', `${boundary - 5}-${boundary + 5}`, boundary - 5, boundary + 5],
-  ['an end beyond the file', `${lastOffset}-999999999`, lastOffset, lastOffset]
+for (const { description, range, start, end } of [
+  { description: 'the first two bytes', range: '0-1', start: 0, end: 1 },
+  { description: 'a suffix', range: '-100', start: video.length - 100, end: lastOffset },
+  { description: 'a suffix longer than the file', range: '-999999999', start: 0, end: lastOffset },
+  { description: 'an open end', range: `${boundary}-`, start: boundary, end: lastOffset },
+  { description: 'a segment boundary', range: `${boundary - 5}-${boundary + 5}`, start: boundary - 5, end: boundary + 5 },
+  { description: 'an end beyond the file', range: `${lastOffset}-999999999`, start: lastOffset, end: lastOffset }
 ]) {
   test(`a range request for ${description} returns 206 with the exact bytes`, async () => {
     const response = await getVideo({ range: `bytes=${range}` })
@@ -72,10 +72,10 @@ test('a matching If-None-Match returns 304', async () => {
 test('HEAD /video gives the size without reading the store', async (context) => {
   const getObject = context.mock.method(server.dependencies.objectStore, 'getObject')
 
-  const { headers } = await fetch(videoUrl, { method: 'HEAD' })
+  const { headers } = await server.client.head(videoUrl)
 
-  assert.equal(headers.get('content-length'), String(video.length))
-  assert.equal(headers.get('accept-ranges'), 'bytes')
+  assert.equal(headers['content-length'], String(video.length))
+  assert.equal(headers['accept-ranges'], 'bytes')
   assert.equal(getObject.mock.callCount(), 0)
 })
 

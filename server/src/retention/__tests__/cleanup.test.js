@@ -54,9 +54,9 @@ test('an old upload with a recent segment is kept', async () => {
   assert.equal(await countObjects(), 1)
 })
 
-for (const [description, elapsedDays, expectedObjectCount] of [
-  ['kept during its first day', 0.9, 2],
-  ['deleted after a day', 1.1, 1]
+for (const { description, elapsedDays, expectedObjectCount } of [
+  { description: 'kept during its first day', elapsedDays: 0.9, expectedObjectCount: 2 },
+  { description: 'deleted after a day', elapsedDays: 1.1, expectedObjectCount: 1 }
 ]) {
   test(`a superseded segment is ${description}`, async () => {
     const { client } = await signIn(server)

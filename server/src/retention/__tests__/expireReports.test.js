@@ -3,6 +3,7 @@ import { after, afterEach, test } from 'node:test'
 import { millisecondsInDay } from 'date-fns/constants'
 import { sql } from 'kysely'
 import { signIn } from '../../../test-support/accounts.js'
+import { postComment } from '../../../test-support/pages.js'
 import { createPublishedReport, listObjectKeys } from '../../../test-support/reports.js'
 import { startTestServer } from '../../../test-support/testServer.js'
 import { REPORT_BATCH_SIZE } from '../purgeReports.js'
@@ -67,8 +68,7 @@ test('expiry erases the data key, manifest, location, job name and sender', asyn
 
 test('expiry deletes the comments', async () => {
   const { report } = await createPublishedReport(server)
-  const comment = { reportId: report.id, authorName: 'Tom', body: 'Thanks', ipHash: '', createdAt: new Date() }
-  await database.insertInto('comments').values(comment).execute()
+  assert.equal((await postComment(server, report)).statusCode, 303)
 
   await runRetentionAfterDays(365)
 
