@@ -42,6 +42,7 @@ test('list, search and saved list', async ({ page, server }) => {
   const account = await createAccount(server, { recipients: [PRIYA] })
   await publishViewedReport(server, account)
   await publishScene(server, account, { sceneName: 'warehouse', ageHours: 99, jobName: LONGEST_JOB_NAME })
+  await expect.poll(() => server.smtp.getMessagesTo(PRIYA.email)).toHaveLength(2)
   server.smtp.setFailure(550, PRIYA.email)
   await publishScene(server, account, { sceneName: 'boiler', ageHours: 54, jobName: 'Elm House – tank leak' })
   await openApp(page, server, account)

@@ -6,7 +6,7 @@ import {
 } from '../support/reports.js'
 import { saveScreenshot } from '../support/screenshots.js'
 
-const UPLOAD_DURATION_S = 30
+const UPLOAD_DURATION_S = 55
 const RETRY_DELAYS_MINUTES = [1, 5, 15, 60]
 
 async function emulateUplink (session, uploadThroughput) {
@@ -17,7 +17,7 @@ async function emulateUplink (session, uploadThroughput) {
 test.describe('with jobs on demand', () => {
   test.use({ serverOptions: { runJobs: false } })
 
-  test('uploading, processing and published', async ({ page, server, safeAreaInsets }) => {
+  test('uploading, cancelled, processing and published', async ({ page, server, safeAreaInsets }) => {
     // A new session resets the page's insets.
     const session = await page.context().newCDPSession(page)
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets })
@@ -35,7 +35,13 @@ test.describe('with jobs on demand', () => {
     await saveScreenshot(page, 'reports-uploading')
 
     await getReportRow(page, '14 Mill Lane').click()
+    await getButton(page, 'Cancel sending').click()
+    await expect(page.locator('video[controls]')).toHaveJSProperty('readyState', 4)
+    await saveScreenshot(page, 'draft-cancelled')
+
+    await page.unrouteAll()
     await emulateUplink(session, -1)
+    await getButton(page, 'Send report').click()
     await expect(page.getByText('Video uploaded')).toBeVisible()
     await saveScreenshot(page, 'sending-processing')
 

@@ -9,10 +9,6 @@ export async function registerTaskAsync (taskName, options = {}) {
   if (!optionsByTaskName.has(taskName)) optionsByTaskName.set(taskName, options)
 }
 
-export async function unregisterTaskAsync (taskName) {
-  optionsByTaskName.delete(taskName)
-}
-
 export const fakeBackgroundTask = {
   getRegistrations: () => [...optionsByTaskName].map(([taskName, options]) => ({ taskName, ...options })),
   runTasks: () => Promise.all([...optionsByTaskName.keys()].map((taskName) => executorsByTaskName.get(taskName)({}))),

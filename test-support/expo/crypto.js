@@ -1,13 +1,9 @@
-import { createHash, randomBytes } from 'node:crypto'
+import { createHash } from 'node:crypto'
 
 export { randomUUID } from 'node:crypto'
 
 export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' }
 export const CryptoEncoding = { HEX: 'hex', BASE64: 'base64' }
-
-export function getRandomBytes (byteCount) {
-  return new Uint8Array(randomBytes(byteCount))
-}
 
 export async function digest (algorithm, bytes) {
   return new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer

@@ -4,20 +4,18 @@ import { fakeImagePicker } from './imagePicker.js'
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' }
 
-const DEFAULT_OUTPUT_SIZE_BYTES = 1024
+const OUTPUT_SIZE_BYTES = 1024
 const SIGNATURE_BY_FORMAT = { jpeg: [0xff, 0xd8, 0xff], png: [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a] }
 
 export const fakeImageManipulator = {
   savedImages: [],
-  outputSizeBytes: DEFAULT_OUTPUT_SIZE_BYTES,
   reset () {
     this.savedImages = []
-    this.outputSizeBytes = DEFAULT_OUTPUT_SIZE_BYTES
   }
 }
 
 async function saveImage ({ width, height }, { format = SaveFormat.JPEG } = {}) {
-  const bytes = new Uint8Array(fakeImageManipulator.outputSizeBytes)
+  const bytes = new Uint8Array(OUTPUT_SIZE_BYTES)
   bytes.set(SIGNATURE_BY_FORMAT[format])
   const file = new File(Paths.cache, `${randomUUID()}.${format}`)
   await file.write(bytes)

@@ -18,6 +18,7 @@ function UploadProgress ({ item }) {
     elapsedMs: nowMs - firstSample.timeMs,
     remainingBytes: item.sizeBytes - uploadedBytes
   })
+  const statusText = item.state === 'processing' ? 'Sealing…' : timeLeft
 
   return (
     <View style={styles.progress}>
@@ -26,7 +27,7 @@ function UploadProgress ({ item }) {
         <Text variant='subhead' color='textSecondary' style={styles.size}>
           {formatSizeProgress(uploadedBytes, item.sizeBytes)}
         </Text>
-        {timeLeft && <Text variant='subhead' color='textSecondary'>{timeLeft}</Text>}
+        {statusText && <Text variant='subhead' color='textSecondary'>{statusText}</Text>}
       </View>
       <ProgressBar progress={fraction} label='Upload progress' />
     </View>
