@@ -17,7 +17,13 @@ export function formatTimeCode (seconds) {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`
 }
 
+function formatDegrees (degrees) {
+  const digits = Math.abs(degrees).toFixed(5)
+  // A negative value that rounds to zero gets no sign.
+  return degrees < 0 && Number(digits) > 0 ? `−${digits}` : digits
+}
+
 /** Formats a position as '53.80412, −1.55231'. */
 export function formatCoordinates ({ lat, lng }) {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`.replaceAll('-', '−')
+  return `${formatDegrees(lat)}, ${formatDegrees(lng)}`
 }

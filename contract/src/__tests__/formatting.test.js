@@ -15,3 +15,7 @@ test('formatTimeCode rounds down and pads the seconds', () => {
 test('formatCoordinates writes five decimals and a minus sign', () => {
   assert.equal(formatCoordinates({ lat: 0, lng: -1.552314 }), '0.00000, −1.55231')
 })
+
+test('formatCoordinates writes no sign for a negative value that rounds to zero', () => {
+  assert.equal(formatCoordinates({ lat: 51.4779, lng: -0.000001 }), '51.47790, 0.00000')
+})
