@@ -3,6 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { createVideoPlayer } from 'expo-video'
 import { Platform } from 'react-native'
+import { createDeferred } from '../utils/deferred.js'
 
 const CAMERA_DIRECTORY_NAME = 'Camera'
 const THUMBNAIL_SIZE = 480
@@ -17,6 +18,19 @@ export function getCameraPath (uri) {
 function getFile (path) {
   const rootDirectory = path.startsWith(`${CAMERA_DIRECTORY_NAME}/`) ? Paths.cache : Paths.document
   return new File(rootDirectory, path)
+}
+
+/** On iOS, replaceAsync resolves before the main thread sets the source, and until then there is no thumbnail. */
+async function loadSource (player, uri) {
+  const sourceChange = createDeferred()
+  const subscription = player.addListener('sourceChange', ({ source }) => {
+    if (source) sourceChange.resolve()
+  })
+  try {
+    await Promise.all([player.replaceAsync(uri), sourceChange.promise])
+  } finally {
+    subscription.remove()
+  }
 }
 
 /**
@@ -78,8 +92,7 @@ export const videoFiles = {
   async createThumbnail (path) {
     const player = createVideoPlayer(null)
     try {
-      // iOS returns no thumbnail until the source has loaded, and only replaceAsync reports that.
-      await player.replaceAsync(getFile(path).uri)
+      await loadSource(player, getFile(path).uri)
       const options = { maxWidth: THUMBNAIL_SIZE, maxHeight: THUMBNAIL_SIZE }
       const [thumbnail] = await player.generateThumbnailsAsync([0], options)
       return thumbnail

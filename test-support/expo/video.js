@@ -1,21 +1,35 @@
+import { EventEmitter } from 'node:events'
 import { useMemo } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 
-export function createVideoPlayer (source) {
-  return {
-    source,
-    status: 'readyToPlay',
-    play () {},
-    pause () {},
+export function createVideoPlayer (initialSource) {
+  const emitter = new EventEmitter()
+
+  function setSource (source) {
+    player.source = source
+    emitter.emit('sourceChange', { source })
+  }
+
+  const player = {
+    source: initialSource,
     release () {},
-    addListener: () => ({ remove () {} }),
-    async replaceAsync (nextSource) {
-      this.source = nextSource
+
+    addListener (eventName, listener) {
+      emitter.on(eventName, listener)
+      return { remove: () => emitter.off(eventName, listener) }
     },
+
+    /** iOS resolves first, and sets the source later on the main thread. */
+    async replaceAsync (source) {
+      if (Platform.OS === 'ios') setTimeout(() => setSource(source))
+      else setSource(source)
+    },
+
     async generateThumbnailsAsync (times) {
-      return [times].flat().map((time) => ({ uri: `${this.source.uri ?? this.source}#t=${time}` }))
+      return player.source ? times.map((time) => ({ uri: `${player.source}#t=${time}` })) : []
     }
   }
+  return player
 }
 
 export function useVideoPlayer (source) {

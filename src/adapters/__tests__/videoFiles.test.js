@@ -48,7 +48,7 @@ test('deleteFile accepts a missing file', async () => {
   await expect(videoFiles.deleteFile(CAMERA_PATH)).resolves.toBeUndefined()
 })
 
-test('hashBytes returns lowercase hex with leading zeros', async () => {
+test('hashBytes returns two lowercase hex digits for each byte', async () => {
   expect(await videoFiles.hashBytes(Buffer.from('abc'))).toBe(ABC_SHA256)
 })
 
@@ -64,4 +64,10 @@ test('hashFile skips a file over 200 MB on iOS only', async () => {
   jest.spyOn(File.prototype, 'digest').mockResolvedValue(ABC_SHA256)
 
   expect(await videoFiles.hashFile(CAMERA_PATH)).toBe(Platform.OS === 'ios' ? null : ABC_SHA256)
+})
+
+test('createThumbnail waits until the player has its source', async () => {
+  const file = await writeCameraFile('abc')
+
+  expect(await videoFiles.createThumbnail(CAMERA_PATH)).toEqual({ uri: `${file.uri}#t=0` })
 })
