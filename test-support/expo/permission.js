@@ -24,6 +24,11 @@ export function createFakePermission () {
     return getResponse()
   }
 
+  /** Ends a permission that the user gave for one use. */
+  function expireGrant () {
+    state.status = Platform.OS === 'ios' ? 'undetermined' : 'denied'
+  }
+
   setState()
-  return { setState, getResponse, requestAccess, getStatus: () => state.status }
+  return { setState, expireGrant, getResponse, requestAccess, getStatus: () => state.status }
 }

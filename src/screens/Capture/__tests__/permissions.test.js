@@ -62,3 +62,11 @@ test('the camera opens on return from settings', async () => {
 
   expect(await screen.findByRole('button', { name: 'Record' })).toBeOnTheScreen()
 })
+
+test('location is requested again after a one-time permission has expired', async () => {
+  fakeLocation.permission.expireGrant()
+
+  await renderSignedInApp()
+
+  expect(await screen.findByText('±5 m')).toBeOnTheScreen()
+})

@@ -14,7 +14,8 @@ export function usePermissions () {
   ))
 
   const canRecord = permissions !== null && permissions.camera.granted && permissions.microphone.granted
-  const shouldRequestLocation = canRecord && permissions.location.status === 'undetermined'
+  // Android reports an expired one-time permission as 'denied', so `status` cannot decide this.
+  const shouldRequestLocation = canRecord && !permissions.location.granted && permissions.location.canAskAgain
 
   // On iOS a permission dialog ends a recording, so location is requested as soon as the camera opens.
   useEffect(() => {
