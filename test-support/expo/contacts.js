@@ -4,15 +4,19 @@ export const fakeContacts = {
   /** The details of the contact that the user picks, or null when the user cancels. */
   pickedContact: null,
   isPermissionGranted: true,
+  /** The user has shared some contacts, and the picked one is not among them. */
+  isAccessLimited: false,
   reset () {
     this.pickedContact = null
     this.isPermissionGranted = true
+    this.isAccessLimited = false
   }
 }
 
 export async function requestPermissionsAsync () {
   const granted = fakeContacts.isPermissionGranted
-  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted }
+  const accessPrivileges = fakeContacts.isAccessLimited ? 'limited' : 'all'
+  return { granted, accessPrivileges: granted ? accessPrivileges : 'none' }
 }
 
 export class Contact {
@@ -22,6 +26,7 @@ export class Contact {
 
   async getDetails (fields) {
     if (!fakeContacts.isPermissionGranted) throw new Error('Missing permission to read contacts')
+    if (fakeContacts.isAccessLimited) throw new Error('Contact not found')
     return Object.fromEntries(fields.map((field) => [field, fakeContacts.pickedContact[field]]))
   }
 }
