@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { radii, sizes, useStyles } from '../../theme/index.js'
 import { Icon, PressableScale, Text } from '../ui/index.js'
 
-export function TabButton ({ label, icon, isActive, onPress }) {
+export function TabButton ({ label, icon, position, tabCount, isActive, onPress }) {
   const styles = useStyles(createStyles)
   const color = isActive ? 'accentText' : 'textSecondary'
 
@@ -11,6 +11,8 @@ export function TabButton ({ label, icon, isActive, onPress }) {
       role='tab'
       aria-label={label}
       aria-selected={isActive}
+      // iOS maps role='tab' to no trait, so VoiceOver would read the label as plain text.
+      aria-valuetext={Platform.OS === 'ios' ? `tab, ${position} of ${tabCount}` : undefined}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}

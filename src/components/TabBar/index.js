@@ -41,10 +41,12 @@ export function TabBar ({ state, emitter, navigateToTab, insets }) {
   return (
     <ThemeProvider scheme={activeRoute.name === CAPTURE_ROUTE_NAME ? 'dark' : undefined} maxFontScale={MAX_FONT_SCALE}>
       <TabList insets={insets}>
-        {state.routes.map((route) => (
+        {state.routes.map((route, index) => (
           <TabButton
             key={route.name}
             {...TAB_BY_ROUTE_NAME[route.name]}
+            position={index + 1}
+            tabCount={state.routes.length}
             isActive={route === activeRoute}
             onPress={() => selectTab(route)}
           />

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { openTab } from '../../../../test-support/interactions.js'
 import { renderSignedInApp } from '../../../../test-support/renderApp.js'
 import { darkColors, lightColors } from '../../../theme/colors.js'
@@ -20,3 +21,11 @@ test('the tab bar follows the app theme on another tab', async () => {
 
   expect(await findActiveTabLabel('Account')).toHaveStyle({ color: lightColors.accentText })
 })
+
+if (Platform.OS === 'ios') {
+  test('VoiceOver reads the position of a tab', async () => {
+    await renderSignedInApp()
+
+    expect(await screen.findByRole('tab', { name: 'Reports' })).toHaveAccessibilityValue({ text: 'tab, 2 of 4' })
+  })
+}

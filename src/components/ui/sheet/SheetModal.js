@@ -37,6 +37,7 @@ export function SheetModal ({ label, isOpen, isTall, onClose, children }) {
         >
           <Pressable
             aria-hidden
+            accessible={false}
             tabIndex={-1}
             testID='sheet-backdrop'
             onPress={onClose}

@@ -48,7 +48,7 @@ test.each([[2, 0.2], [0.5, 0], [100, 1]])('a pinch to scale %d sets zoom to %d',
 test('a screen reader can zoom', async () => {
   await renderCapture()
 
-  await fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
+  await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
 
   expect(fakeCamera.view.props.zoom).toBeCloseTo(0.1)
 })

@@ -31,7 +31,8 @@ export const CameraPreview = memo(function CameraPreview ({ cameraRef, mode, ...
     <GestureDetector gesture={pinchGesture}>
       <View
         accessible
-        role='slider'
+        // iOS maps role='slider' to no trait, so VoiceOver could not adjust it.
+        accessibilityRole='adjustable'
         aria-label='Camera zoom'
         aria-valuemin={0}
         aria-valuemax={100}
