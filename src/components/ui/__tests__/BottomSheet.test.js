@@ -3,8 +3,10 @@ import { useState } from 'react'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { pressButton } from '../../../../test-support/interactions.js'
 import { renderComponent } from '../../../../test-support/renderComponent.js'
+import { durations } from '../../../theme/index.js'
 import { showSuccessToast } from '../../../utils/toast.js'
 import { BottomSheet, Button } from '../index.js'
+import { NATIVE_DISMISSAL_MS } from '../sheet/useSheetPresentation.js'
 
 function TwoSheets () {
   const [openTitle, setOpenTitle] = useState('First')
@@ -51,17 +53,31 @@ test('a swipe down closes the sheet', async () => {
   await waitForSheetTitles([])
 })
 
-test('a second sheet is presented only after the first has closed', async () => {
-  await renderComponent(<TwoSheets />)
-  jest.useFakeTimers()
+describe('when one sheet replaces another', () => {
+  beforeEach(async () => {
+    await renderComponent(<TwoSheets />)
+    jest.useFakeTimers()
+    await fireEvent.press(screen.getByRole('button', { name: 'Next' }))
+  })
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Next' }))
-  const titlesDuringExit = getSheetTitles()
-  await act(() => jest.runOnlyPendingTimers())
-  jest.useRealTimers()
+  afterEach(() => jest.useRealTimers())
 
-  expect(titlesDuringExit).toEqual(['First'])
-  expect(getSheetTitles()).toEqual(['Second'])
+  test('only the first is presented during its exit animation', () => {
+    expect(getSheetTitles()).toEqual(['First'])
+  })
+
+  test('neither is presented during the native dismissal of the first', async () => {
+    await act(() => jest.advanceTimersByTime(durations.exit))
+
+    expect(getSheetTitles()).toEqual([])
+  })
+
+  test('the second is presented after that dismissal', async () => {
+    await act(() => jest.advanceTimersByTime(durations.exit))
+    await act(() => jest.advanceTimersByTime(NATIVE_DISMISSAL_MS))
+
+    expect(getSheetTitles()).toEqual(['Second'])
+  })
 })
 
 test('a toast shows inside the modal of an open sheet', async () => {

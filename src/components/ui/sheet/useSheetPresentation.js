@@ -3,6 +3,9 @@ import { useEffect, useId, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { durations } from '../../../theme/index.js'
 
+// iOS dismisses a modal asynchronously after it unmounts, and reports nothing to an unmounted component.
+export const NATIVE_DISMISSAL_MS = 100
+
 const sheetQueueAtom = atom([])
 
 /** Stays true for the length of the exit animation after `isOpen` turns false. */
@@ -13,8 +16,8 @@ function useIsOpenOrClosing (isOpen) {
 
   useEffect(() => {
     if (!isClosing) return
-    const timer = setTimeout(() => setWasOpen(false), durations.exit)
-    return () => clearTimeout(timer)
+    const timeoutId = setTimeout(() => setWasOpen(false), durations.exit)
+    return () => clearTimeout(timeoutId)
   }, [isClosing])
 
   return wasOpen
@@ -32,9 +35,11 @@ export function useSheetPresentation (isOpen) {
   useEffect(() => {
     if (!isQueued) return
     Keyboard.dismiss()
-    setSheetQueue((ids) => [...ids, sheetId])
-    return () => setSheetQueue((ids) => ids.filter((id) => id !== sheetId))
+    const entry = { sheetId }
+    const removeEntry = () => setSheetQueue((entries) => entries.filter((queuedEntry) => queuedEntry !== entry))
+    setSheetQueue((entries) => [...entries, entry])
+    return () => { setTimeout(removeEntry, NATIVE_DISMISSAL_MS) }
   }, [isQueued, sheetId, setSheetQueue])
 
-  return isQueued && sheetQueue[0] === sheetId
+  return isQueued && sheetQueue[0]?.sheetId === sheetId
 }
