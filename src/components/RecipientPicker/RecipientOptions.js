@@ -44,13 +44,17 @@ function NoMatches ({ query }) {
 
 export function RecipientOptions ({ selection }) {
   const { query, visibleRecipients, checkedIds, toggleRecipient, createRecipient } = selection
+  const isSearching = query.trim() !== ''
+  // In landscape one row fits above the keyboard, and it must be the first match.
+  const hasMatches = isSearching && visibleRecipients.length > 0
 
   return (
     <FlatList
       data={visibleRecipients}
+      keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
-      ListHeaderComponent={<NewRecipientRow onPress={createRecipient} />}
-      ListEmptyComponent={query.trim() ? <NoMatches query={query.trim()} /> : null}
+      ListHeaderComponent={hasMatches ? null : <NewRecipientRow onPress={createRecipient} />}
+      ListEmptyComponent={isSearching ? <NoMatches query={query.trim()} /> : null}
       renderItem={({ item }) => (
         <RecipientOption
           recipient={item}

@@ -3,9 +3,12 @@ import { spacing, typography, useTheme } from '../../theme/index.js'
 
 /** Returns the themed props of a borderless text input that fills a row. */
 export function useInputProps () {
-  const { colors, isDark } = useTheme()
+  const { colors, isDark, maxFontScale } = useTheme()
 
   return {
+    // In landscape, Android would replace the screen with its own editor.
+    disableFullscreenUI: true,
+    maxFontSizeMultiplier: maxFontScale,
     keyboardAppearance: isDark ? 'dark' : 'light',
     placeholderTextColor: colors.textSecondary,
     selectionColor: colors.accent,

@@ -53,6 +53,20 @@ test('a search filters the rows and keeps the selection', async () => {
   expect(screen.getByText('Done · 1 selected')).toBeOnTheScreen()
 })
 
+test('the first match of a search is the first row', async () => {
+  await openPicker()
+
+  await fillField('Search recipients', 'Tom')
+
+  expect(screen.queryByRole('button', { name: 'New recipient' })).toBeNull()
+})
+
+test('the search field opts out of the full-screen editor, which would hide the matches', async () => {
+  await openPicker()
+
+  expect(screen.getByLabelText('Search recipients')).toHaveProp('disableFullscreenUI', true)
+})
+
 test('a search without a match says so', async () => {
   await openPicker()
 

@@ -10,7 +10,7 @@ const ICON_OFFSET = 14
 
 export function JobNameField ({ value, onChangeText }) {
   const styles = useStyles(createStyles)
-  const { colors, maxFontScale } = useTheme()
+  const { colors } = useTheme()
   const inputProps = useInputProps()
   const isCompact = useIsCompact()
   const [isFocused, setIsFocused] = useState(false)
@@ -25,10 +25,8 @@ export function JobNameField ({ value, onChangeText }) {
         placeholderTextColor={colors.onMediaMuted}
         value={value}
         maxLength={MAX_JOB_NAME_LENGTH}
-        maxFontSizeMultiplier={maxFontScale}
         autoCapitalize='words'
         enterKeyHint='done'
-        disableFullscreenUI
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
