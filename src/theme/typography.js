@@ -12,6 +12,9 @@ const BOLD = 'Inter-Bold'
 
 export const fontAssets = { [REGULAR]: regularFont, [MEDIUM]: mediumFont, [SEMI_BOLD]: semiBoldFont, [BOLD]: boldFont }
 
+/** Headers and footers do not scroll, so at the largest iOS text sizes they would leave no space for the content. */
+export const MAX_CONTROL_FONT_SCALE = 2
+
 export const typography = {
   display: { fontFamily: BOLD, fontSize: 34, lineHeight: 39, letterSpacing: -1 },
   title1: { fontFamily: BOLD, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },

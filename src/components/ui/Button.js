@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { radii, sizes, spacing, useTheme } from '../../theme/index.js'
+import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing, useTheme } from '../../theme/index.js'
 import { Icon } from './Icon.js'
 import { PressableScale } from './PressableScale.js'
 import { Spinner } from './Spinner.js'
@@ -17,7 +17,7 @@ const TOKENS_BY_VARIANT = {
 const DISABLED_TOKENS = { foreground: 'textSecondary', background: 'surfaceMuted' }
 
 export function Button ({ label, icon, variant = 'primary', isCompact, isLoading, isDisabled, style, ...otherProps }) {
-  const { colors } = useTheme()
+  const { colors, maxFontScale = MAX_CONTROL_FONT_SCALE } = useTheme()
   const tokens = isDisabled ? DISABLED_TOKENS : TOKENS_BY_VARIANT[variant]
 
   return (
@@ -37,7 +37,12 @@ export function Button ({ label, icon, variant = 'primary', isCompact, isLoading
     >
       {isLoading && <Spinner aria-hidden color={tokens.foreground} />}
       {!isLoading && icon && <Icon name={icon} size={21} color={tokens.foreground} />}
-      <Text variant={isCompact ? 'bodyStrong' : 'headline'} color={tokens.foreground} style={styles.label}>
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'headline'}
+        color={tokens.foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </PressableScale>

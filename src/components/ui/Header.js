@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { sizes, spacing } from '../../theme/index.js'
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '../../theme/index.js'
 import { navigateBack } from '../../utils/navigateBack.js'
 import { IconButton } from './IconButton.js'
 import { Text } from './Text.js'
@@ -15,7 +15,13 @@ export function Header ({ title, leading = 'back', trailing, variant = 'muted' }
     <View style={styles.header}>
       <IconButton {...LEADING_BUTTON_PROPS[leading]} variant={variant} onPress={navigateBack} />
       {title && (
-        <Text role='heading' variant='headline' color={TITLE_COLOR_BY_VARIANT[variant]} style={styles.title}>
+        <Text
+          role='heading'
+          variant='headline'
+          color={TITLE_COLOR_BY_VARIANT[variant]}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

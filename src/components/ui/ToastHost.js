@@ -17,11 +17,13 @@ const NO_ANIMATION = { type: 'timing', duration: 0 }
 
 function ToastCard ({ icon, iconColor, text1: title, text2: message, isVisible }) {
   const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
+  const sideMargins = { marginLeft: insets.left + spacing.gutter, marginRight: insets.right + spacing.gutter }
   // The library renders an empty toast before the first one is shown.
   if (!title) return null
 
   return (
-    <View aria-hidden={!isVisible} style={styles.card}>
+    <View aria-hidden={!isVisible} style={[styles.card, sideMargins]}>
       {/* The card is navy in both themes, so its icon needs the dark status colors. */}
       <ThemeProvider scheme='dark'>
         <Icon name={icon} size={24} color={iconColor} />
@@ -66,7 +68,6 @@ const createStyles = ({ colors }) => StyleSheet.create({
     alignSelf: 'stretch',
     gap: spacing.md,
     minHeight: sizes.control,
-    marginHorizontal: spacing.gutter,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderWidth: StyleSheet.hairlineWidth,
