@@ -24,6 +24,8 @@ const PLUGINS = [
   ['expo-image-picker', { photosPermission: 'Sitereel opens your photos so you can choose a logo.' }],
   ['expo-contacts', { contactsPermission: 'Sitereel reads the contact you choose, to add them as a recipient.' }],
   ['expo-secure-store', { faceIDPermission: false }],
+  // The app is in English. A mirrored layout would reverse the digits of the sign-in code.
+  ['expo-localization', { supportsRTL: false }],
   'expo-background-task'
 ]
 
@@ -35,12 +37,16 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE'
 ]
 
-function readApiUrl () {
-  const apiUrl = process.env.API_URL
-  if (!apiUrl?.startsWith('https://')) {
-    throw new Error(`API_URL must be the server's https:// address, got ${apiUrl}`)
+function readHttpsUrl (variableName) {
+  const url = process.env[variableName]
+  if (!url?.startsWith('https://') || !URL.canParse(url)) {
+    throw new Error(`${variableName} must be an https:// URL, got ${url}`)
   }
-  return new URL(apiUrl).origin
+  return url
+}
+
+function readOptionalHttpsUrl (variableName) {
+  return process.env[variableName] ? readHttpsUrl(variableName) : undefined
 }
 
 export default {
@@ -64,5 +70,9 @@ export default {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS
   },
   plugins: PLUGINS,
-  extra: { apiUrl: readApiUrl(), termsUrl: process.env.TERMS_URL, privacyUrl: process.env.PRIVACY_URL }
+  extra: {
+    apiUrl: new URL(readHttpsUrl('API_URL')).origin,
+    termsUrl: readOptionalHttpsUrl('TERMS_URL'),
+    privacyUrl: readOptionalHttpsUrl('PRIVACY_URL')
+  }
 }
