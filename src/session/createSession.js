@@ -16,6 +16,7 @@ export const USER_CACHE_KEY = 'user'
 export function createSession ({ adapters, database, store, queryClient }, { userId, token, onUnauthorized }) {
   let isStopped = false
   let stopPersistingQueries
+  let userChangeCount = 0
 
   // A response that arrives after sign-out must not show to the next user.
   function setAtom (atom, value) {
@@ -54,15 +55,28 @@ export function createSession ({ adapters, database, store, queryClient }, { use
     queryClient.invalidateQueries()
   }
 
-  async function saveUser (user) {
+  async function storeUser (user) {
     if (isStopped) return
     store.set(userAtom, user)
     await cache.setValue(USER_CACHE_KEY, user)
   }
 
+  /** Takes the server's response to a change of the profile or the entitlement. */
+  function saveUser (user) {
+    userChangeCount += 1
+    return storeUser(user)
+  }
+
   /** Never rejects: without an answer the cached user stands, and the retry banner says so. */
-  function refreshUser () {
-    return api.account.getUser().then(saveUser).catch(logError)
+  async function refreshUser () {
+    const initialChangeCount = userChangeCount
+    try {
+      const user = await api.account.getUser()
+      // Closing the store's purchase dialog starts a refresh, whose response can be older than that to the receipt.
+      if (userChangeCount === initialChangeCount) await storeUser(user)
+    } catch (error) {
+      logError(error)
+    }
   }
 
   /** Retries now everything that waits for the server. Never rejects. */
@@ -72,7 +86,7 @@ export function createSession ({ adapters, database, store, queryClient }, { use
   }
 
   async function start (user) {
-    await saveUser(user)
+    await storeUser(user)
     stopPersistingQueries = await persistQueries(queryClient, cache)
     await uploadEngine.start()
   }

@@ -25,7 +25,6 @@ export async function deleteItemAsync (key) {
 }
 
 export const fakeSecureStore = {
-  getValues: () => [...itemsByKey.values()].map((item) => item.value),
   setLocked (value) {
     isLocked = value
   },

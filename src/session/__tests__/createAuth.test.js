@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
-import { fakeNetwork } from '../../../test-support/expo/network.js'
+import { screen, waitFor } from '@testing-library/react-native'
 import { fakeSqlite } from '../../../test-support/expo/sqlite.js'
 import { faults } from '../../../test-support/fakeServer/index.js'
 import { PRIYA } from '../../../test-support/fixtures.js'
@@ -65,11 +64,10 @@ test('a report that was queued before a 401 publishes when its owner signs in ag
   await waitFor(() => expect(server.listReports(account.id)).toMatchObject([{ state: 'published' }]))
 })
 
-test('a cold start without a network opens Capture with the cached recipients', async () => {
+test('a cold start does not wait for a server that never answers', async () => {
   const app = await renderSignedInApp({ recipients: [PRIYA] })
   await screen.findByRole('button', { name: 'Remove Priya Shah' })
   app.server.addFault('*', faults.holdRequest())
-  await act(() => fakeNetwork.setConnected(false))
 
   await app.restart()
 
