@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router'
-import { useStackOptions } from './useStackOptions.js'
+import { SCREEN_OPTIONS } from './screenOptions.js'
 
 export function AuthLayout () {
-  return <Stack screenOptions={useStackOptions()} />
+  return <Stack screenOptions={SCREEN_OPTIONS} />
 }

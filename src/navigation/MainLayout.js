@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router'
 import { InterruptedRecordingSheet } from '../components/InterruptedRecordingSheet/index.js'
-import { useStackOptions } from './useStackOptions.js'
+import { SCREEN_OPTIONS } from './screenOptions.js'
 
 export function MainLayout () {
   return (
     <>
-      <Stack screenOptions={useStackOptions()} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <InterruptedRecordingSheet />
     </>
   )

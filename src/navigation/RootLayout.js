@@ -11,6 +11,7 @@ import { AuthContext } from '../contexts/AuthContext.js'
 import { startApp } from '../session/startApp.js'
 import { ThemeProvider } from '../theme/index.js'
 import { logError } from '../utils/logError.js'
+import { NavigationTheme } from './NavigationTheme.js'
 import { RootStack } from './RootStack.js'
 
 function RootView () {
@@ -19,7 +20,9 @@ function RootView () {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>
-            <RootStack />
+            <NavigationTheme>
+              <RootStack />
+            </NavigationTheme>
             <ToastHost />
           </ThemeProvider>
         </KeyboardProvider>

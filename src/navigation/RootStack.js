@@ -2,7 +2,7 @@ import { isProfileComplete } from '@sitereel/contract'
 import { Stack } from 'expo-router'
 import { useSession } from '../hooks/useSession.js'
 import { useUser } from '../hooks/useUser.js'
-import { useStackOptions } from './useStackOptions.js'
+import { SCREEN_OPTIONS } from './screenOptions.js'
 
 /** Exactly one guard is true, and the redirects form a cycle, so every other route leads to that one. */
 export function RootStack () {
@@ -10,7 +10,7 @@ export function RootStack () {
   const user = useUser()
 
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenOptions={SCREEN_OPTIONS}>
       <Stack.Protected guard={isSignedIn && isProfileComplete(user)} redirectTo='onboarding'>
         <Stack.Screen name='(main)' />
       </Stack.Protected>

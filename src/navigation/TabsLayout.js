@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { TabBar } from '../components/TabBar/index.js'
 import { UploadBanner } from '../components/UploadBanner/index.js'
 import { spacing, useStyles } from '../theme/index.js'
+import { SCREEN_OPTIONS } from './screenOptions.js'
 
 // The banner takes its own space, so it never covers a row or a button. Capture shows it under the job name.
 function TabFooter (tabBarProps) {
@@ -20,7 +21,7 @@ function TabFooter (tabBarProps) {
 
 export function TabsLayout () {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(tabBarProps) => <TabFooter {...tabBarProps} />}>
+    <Tabs screenOptions={SCREEN_OPTIONS} tabBar={(tabBarProps) => <TabFooter {...tabBarProps} />}>
       <Tabs.Screen name='index' />
       <Tabs.Screen name='reports' />
       <Tabs.Screen name='recipients' />

@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native'
 // Mocks gesture-handler, reanimated and expo-linking, so it must load before any module of the app.
 import 'expo-router/testing-library'
 
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native/Libraries/AppState/AppState', () => require('../reactNative/appState.js'))
 jest.mock('react-native/Libraries/Share/Share', () => ({
