@@ -20,11 +20,11 @@ export function SendOrDeleteSheet ({ item, isOpen, onClose }) {
     onError: showErrorToast
   })
 
-  const sendReport = () => sendMutation.mutate(reportId, { onSuccess: () => router.push(`/sending/${reportId}`) })
+  const sendReport = () => sendMutation.mutate(reportId, { onSuccess: () => router.navigate(`/sending/${reportId}`) })
 
   function openDraft () {
     onClose()
-    router.push(`/draft/${reportId}`)
+    router.navigate(`/draft/${reportId}`)
   }
 
   const buttons = (

@@ -5,7 +5,7 @@ import { recipientsAtom } from '../../state.js'
 import { playSelectionHaptic } from '../../utils/haptics.js'
 import { searchRecipients } from '../../utils/searchRecipients.js'
 import { showWarningToast } from '../../utils/toast.js'
-import { openNewRecipientForm } from './openNewRecipientForm.js'
+import { useNewRecipientForm } from './useNewRecipientForm.js'
 
 const LIMIT_MESSAGE = `A report can go to ${MAX_RECIPIENTS_PER_REPORT} people at most.`
 
@@ -17,6 +17,7 @@ function sortPinnedFirst (recipients, pinnedIds) {
 /** The picker's unconfirmed selection and search, which start again from `selectedIds` each time it opens. */
 export function useRecipientSelection (isOpen, selectedIds) {
   const allRecipients = useAtomValue(recipientsAtom)
+  const openNewRecipientForm = useNewRecipientForm()
   const [wasOpen, setWasOpen] = useState(false)
   const [query, setQuery] = useState('')
   const [draftIds, setDraftIds] = useState([])

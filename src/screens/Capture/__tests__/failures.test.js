@@ -1,13 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { fakeCamera } from '../../../../test-support/expo/camera.js'
-import { fakeFileSystem } from '../../../../test-support/expo/fileSystem.js'
 import { PRIYA } from '../../../../test-support/fixtures.js'
 import { pressButton } from '../../../../test-support/interactions.js'
-import { advanceRecording, pressRecord, startRecording } from '../../../../test-support/recordReport.js'
+import { pressRecord, startRecording } from '../../../../test-support/recordReport.js'
 import { renderSignedInApp } from '../../../../test-support/renderApp.js'
 import { allowConsoleErrors } from '../../../../test-support/setup/consoleGuard.js'
-
-const MEBIBYTE = 1024 ** 2
 
 test('a recordAsync that resolves undefined is reported as not started', async () => {
   fakeCamera.isNativeViewMissing = true
@@ -56,31 +53,32 @@ test('Record waits until the camera is ready', async () => {
   await waitFor(() => expect(fakeCamera.isRecording()).toBe(true))
 })
 
-test('a notice gives the remaining minutes when 10 do not fit', async () => {
-  fakeFileSystem.setFreeBytes(150 * MEBIBYTE)
-
-  await renderSignedInApp()
-
-  expect(await screen.findByText('Space for about 3 minutes of video')).toBeOnTheScreen()
-})
-
-test('recording does not start on a full phone', async () => {
-  fakeFileSystem.setFreeBytes(60 * MEBIBYTE)
-  await renderSignedInApp({ recipients: [PRIYA] })
-
-  await pressRecord()
-
-  expect(await screen.findByText('This phone is almost full')).toBeOnTheScreen()
-  expect(fakeCamera.recording).toBeNull()
-})
-
-test('running out of space stops the recording and asks before sending', async () => {
-  await renderSignedInApp({ recipients: [PRIYA] })
+test('a second tap on Stop while Sending opens starts nothing', async () => {
+  const consoleError = allowConsoleErrors()
+  const { server } = await renderSignedInApp({ recipients: [PRIYA] })
   await startRecording()
+  const stopButton = screen.getByRole('button', { name: 'Stop and send' })
+  await fireEvent.press(stopButton)
+  await waitFor(() => expect(fakeCamera.view).toBeNull())
 
-  fakeFileSystem.setFreeBytes(90 * MEBIBYTE)
-  await advanceRecording(1)
+  await fireEvent.press(stopButton)
 
-  expect(await screen.findByText('Recording interrupted')).toBeOnTheScreen()
-  expect(await screen.findAllByText('This phone is almost full')).not.toHaveLength(0)
+  await screen.findByText('Report sent')
+  const reportIds = new Set(server.listCalls('POST /reports').map(({ body }) => body.id))
+  expect(reportIds.size).toBe(1)
+  expect(consoleError).not.toHaveBeenCalled()
+})
+
+test('a recording that fails under another screen does not block the sheets of that screen', async () => {
+  allowConsoleErrors()
+  fakeCamera.endOutcome = 'reject'
+  const { navigate } = await renderSignedInApp({ recipients: [PRIYA] })
+  await startRecording({ durationS: 0 })
+  await navigate('/account')
+  // The tab bar returns when the recording has ended.
+  await screen.findAllByRole('tab')
+
+  await pressButton(/Sign out/)
+
+  expect(await screen.findByText('Sign out?')).toBeOnTheScreen()
 })

@@ -8,6 +8,12 @@ import { renderSignedInApp } from '../../../../test-support/renderApp.js'
 
 const returnToCapture = () => act(() => router.back())
 
+async function submitRecipientForm (name, email) {
+  await fillField('Name', name)
+  await fillField('Email', email)
+  await pressButton('Save recipient')
+}
+
 test('only default recipients are preselected', async () => {
   await renderSignedInApp({ recipients: [PRIYA, { ...TOM, isDefault: false }] })
 
@@ -53,9 +59,18 @@ test('the first recipient is added straight from Capture, and is selected', asyn
   await renderSignedInApp()
 
   await pressButton('Add recipient')
-  await fillField('Name', 'Dan Whitlock')
-  await fillField('Email', 'dan@example.com')
-  await pressButton(/^Save/)
+  await submitRecipientForm('Dan Whitlock', 'dan@example.com')
+
+  expect(await screen.findByRole('button', { name: 'Remove Dan Whitlock' })).toBeOnTheScreen()
+})
+
+test('a double tap on Add recipient opens one form, whose recipient is selected', async () => {
+  await renderSignedInApp()
+  const addButton = await screen.findByRole('button', { name: 'Add recipient' })
+
+  await fireEvent.press(addButton)
+  await fireEvent.press(addButton)
+  await submitRecipientForm('Dan Whitlock', 'dan@example.com')
 
   expect(await screen.findByRole('button', { name: 'Remove Dan Whitlock' })).toBeOnTheScreen()
 })

@@ -16,7 +16,7 @@ import { Pill } from './Pill.js'
 const TRIAL_NOTICE_DAYS = 3
 
 function createSubscriptionNotice (label) {
-  return { icon: 'hourglass', label, onPress: () => router.push('/subscription') }
+  return { icon: 'hourglass', label, onPress: () => router.navigate('/subscription') }
 }
 
 function getExpiryNotice ({ state, hasSubscribed }) {

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { RecipientPicker } from '../../../components/RecipientPicker/index.js'
-import { openNewRecipientForm } from '../../../components/RecipientPicker/openNewRecipientForm.js'
+import { useNewRecipientForm } from '../../../components/RecipientPicker/useNewRecipientForm.js'
 import { useIsLandscape } from '../../../hooks/useIsLandscape.js'
 import { recipientsAtom } from '../../../state.js'
 import { spacing } from '../../../theme/index.js'
@@ -15,6 +15,7 @@ export function IdleFooter ({ options, isRecipientMissing }) {
   const { mode, recipients, saveMode, setRecipientIds } = options
   const isLandscape = useIsLandscape()
   const hasSavedRecipients = useAtomValue(recipientsAtom).length > 0
+  const openNewRecipientForm = useNewRecipientForm()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const selectedIds = recipients.map(({ id }) => id)
 

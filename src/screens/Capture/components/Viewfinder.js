@@ -53,7 +53,8 @@ export function Viewfinder ({ isLocationAllowed }) {
         {preview}
       </ViewfinderLayout>
       {isRecording && <RecordingGuard onStop={stopRecording} />}
-      <RecordingFailureSheet errorCode={failureCode} onClose={dismissFailure} />
+      {/* iOS cannot present the sheet of a covered screen, and every other sheet would wait for it. */}
+      <RecordingFailureSheet errorCode={isFocused ? failureCode : null} onClose={dismissFailure} />
     </>
   )
 }

@@ -31,7 +31,7 @@ export function useCapture (isLocationAllowed) {
   function handleReportSaved ({ reportId, isInterrupted }) {
     // The next video must not go to this customer.
     options.resetOptions()
-    if (!isInterrupted) router.push(`/sending/${reportId}`)
+    if (!isInterrupted) router.navigate(`/sending/${reportId}`)
   }
 
   function showRecipientCallout () {
@@ -43,7 +43,7 @@ export function useCapture (isLocationAllowed) {
   function requestRecording () {
     Keyboard.dismiss()
     refreshUser()
-    if (getSubscriptionStatus(user.entitlement).state === 'expired') return router.push('/subscription')
+    if (getSubscriptionStatus(user.entitlement).state === 'expired') return router.navigate('/subscription')
     if (options.recipients.length === 0) return showRecipientCallout()
     playImpactHaptic()
     recorder.startRecording(options)

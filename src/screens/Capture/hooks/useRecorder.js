@@ -26,6 +26,7 @@ function createMetadata ({ mode, jobName, recipients }) {
 /**
  * `recording` is the metadata of the report being recorded, or null.
  * `onFailure` receives an error code when a recording ends without footage or cannot start.
+ * `onCameraFailure` is called when the camera did not complete its file.
  */
 export function useRecorder ({ cameraRef, isLocationAllowed, onReportSaved, onFailure, onCameraFailure }) {
   const { videoFiles } = useAdapters()
@@ -35,13 +36,12 @@ export function useRecorder ({ cameraRef, isLocationAllowed, onReportSaved, onFa
   const [recording, setRecording] = useState(null)
   const [isStopping, setIsStopping] = useState(false)
 
-  async function runRecording (metadata) {
+  async function runRecording (cameraHandle, metadata) {
     store.set(recordingProgressAtom, INITIAL_RECORDING_PROGRESS)
     store.set(isRecordingAtom, true)
     setRecording(metadata)
 
-    const dependencies = { cameraHandle: cameraRef.current, uploadEngine, videoFiles }
-    const { stopReason, cameraPath, queueItem } = await recordReport(dependencies, {
+    const { stopReason, cameraPath, queueItem } = await recordReport({ cameraHandle, uploadEngine, videoFiles }, {
       metadata,
       isLocationAllowed,
       lastFix: store.get(locationStatusAtom).fix,
@@ -57,10 +57,13 @@ export function useRecorder ({ cameraRef, isLocationAllowed, onReportSaved, onFa
   }
 
   async function startRecording (options) {
-    if (stopRequestRef.current) return
+    const cameraHandle = cameraRef.current
+    // The camera unmounts when another screen opens, and Record stays pressable during that transition.
+    if (!cameraHandle || stopRequestRef.current) return
     stopRequestRef.current = createDeferred()
     try {
-      if (hasSpaceToStart(await videoFiles.getFreeBytes(), options.mode)) await runRecording(createMetadata(options))
+      const freeBytes = await videoFiles.getFreeBytes()
+      if (hasSpaceToStart(freeBytes, options.mode)) await runRecording(cameraHandle, createMetadata(options))
       else onFailure('storage_full')
     } catch (error) {
       logError(error)
