@@ -2,9 +2,9 @@ import { Children, Fragment } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radii, useStyles } from '../../theme/index.js'
 
-export function Divider ({ style }) {
+export function Divider () {
   const styles = useStyles(createStyles)
-  return <View style={[styles.divider, style]} />
+  return <View style={styles.divider} />
 }
 
 function insertDividers (children) {

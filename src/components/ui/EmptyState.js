@@ -5,11 +5,11 @@ import { IconDisc } from './IconDisc.js'
 import { Text } from './Text.js'
 
 /** `children` are up to two buttons. */
-export function EmptyState ({ icon, tone, title, message, style, children }) {
+export function EmptyState ({ icon, tone, title, message, children }) {
   const isCompact = useIsShortWindow()
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <Card style={isCompact ? styles.compactCard : styles.card}>
         <IconDisc icon={icon} tone={tone} size={isCompact ? 64 : 96} style={styles.disc} />
         <View style={styles.text}>

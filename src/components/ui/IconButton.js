@@ -11,14 +11,14 @@ const TOKENS_BY_VARIANT = {
   warning: { foreground: 'surface', background: 'warning' }
 }
 
-export function IconButton ({ icon, accessibilityLabel, variant = 'muted', size = sizes.touchTarget, style, ...otherProps }) {
+export function IconButton ({ icon, accessibilityLabel, variant = 'muted', size = sizes.touchTarget, ...otherProps }) {
   const { colors } = useTheme()
   const { foreground, background } = TOKENS_BY_VARIANT[variant]
 
   return (
     <PressableScale
       aria-label={accessibilityLabel}
-      style={[styles.button, { width: size, height: size, backgroundColor: colors[background] }, style]}
+      style={[styles.button, { width: size, height: size, backgroundColor: colors[background] }]}
       {...otherProps}
     >
       <Icon name={icon} size={Math.round(size * ICON_SIZE_RATIO)} color={foreground} />

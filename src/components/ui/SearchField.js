@@ -4,12 +4,12 @@ import { Icon } from './Icon.js'
 import { PressableScale } from './PressableScale.js'
 import { useInputProps } from './useInputProps.js'
 
-export function SearchField ({ value, onChangeText, placeholder, style }) {
+export function SearchField ({ value, onChangeText, placeholder }) {
   const styles = useStyles(createStyles)
   const inputProps = useInputProps()
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Icon name='search' color='textSecondary' />
       <TextInput
         {...inputProps}

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native'
 import { spacing } from '../../theme/index.js'
 import { Text } from './Text.js'
 
-export function SectionLabel ({ style, children }) {
-  return <Text role='heading' variant='label' color='textSecondary' style={[styles.label, style]}>{children}</Text>
+export function SectionLabel ({ children }) {
+  return <Text role='heading' variant='label' color='textSecondary' style={styles.label}>{children}</Text>
 }
 
 const styles = StyleSheet.create({
