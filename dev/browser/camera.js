@@ -33,8 +33,15 @@ function Preview ({ ref, quality, facing, zoom, isTorchOn, onError }) {
   return <video ref={videoRef} style={style} autoPlay muted playsInline aria-hidden />
 }
 
+async function getPermissionState (name) {
+  // The drawn scene needs no permission.
+  if (!await hasWebcam()) return 'granted'
+  const { state } = await navigator.permissions.query({ name })
+  return state
+}
+
 async function getPermission (name) {
-  const { state } = await hasWebcam() ? await navigator.permissions.query({ name }) : { state: 'granted' }
+  const state = await getPermissionState(name)
   return {
     status: state === 'prompt' ? 'undetermined' : state,
     granted: state === 'granted',
