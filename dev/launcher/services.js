@@ -27,7 +27,7 @@ export async function runServices (settings) {
 
   const { publicUrl } = server.dependencies.config
   printAddresses(ports, publicUrl)
-  const expo = spawnExpo(['start', '--port', String(ports.PREVIEW_PORT)], {
+  const expo = spawnExpo(['start', '--dev-client', '--port', String(ports.PREVIEW_PORT)], {
     EXPO_PUBLIC_API_URL: publicUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: settings.publicHost
   })
