@@ -41,10 +41,15 @@ export async function createRecipient (client, { id = randomUUID(), ...overrides
   return response.body
 }
 
-/** Uploads a plain PNG of the colour `background` as the logo, and resolves to the user. */
-export async function uploadLogo (client, background = 'green') {
+/** Sends a plain PNG of the colour `background` as the logo, and resolves to the response. */
+export async function putLogo (client, background = 'green') {
   const bytes = await sharp({ create: { width: 64, height: 32, channels: 4, background } }).png().toBuffer()
-  const response = await client.put('/me/logo', bytes, { headers: { 'content-type': 'image/png' } })
+  return client.put('/me/logo', bytes, { headers: { 'content-type': 'image/png' } })
+}
+
+/** Asserts that putLogo succeeds, and resolves to the user. */
+export async function uploadLogo (client, background) {
+  const response = await putLogo(client, background)
   assert.equal(response.statusCode, 200, response.body.message)
   return response.body
 }

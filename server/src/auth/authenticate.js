@@ -1,4 +1,5 @@
 import { ApiError } from '@sitereel/contract'
+import { toApiError } from '../http/errors.js'
 import { verifyToken } from './tokens.js'
 
 export function getBearerToken (request) {
@@ -12,5 +13,17 @@ export function createAuthenticationHook (dependencies) {
     const userId = token && await verifyToken(dependencies, token)
     if (!userId) throw new ApiError('unauthorized', 'the bearer token is missing, revoked or expired')
     request.userId = userId
+  }
+}
+
+/**
+ * Returns an error handler for authenticated routes. A request in progress when its account is closed fails on a
+ * missing row or a foreign key, and gets 401 like every later request. Other errors pass to the parent handler.
+ */
+export function createClosedAccountErrorHandler ({ database }) {
+  return async function handleClosedAccountError (error, { userId }) {
+    if (!userId || toApiError(error).code !== 'internal_error') throw error
+    const user = await database.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst()
+    throw user ? error : new ApiError('unauthorized', 'the account was closed during this request')
   }
 }
