@@ -5,7 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { registerLogoRoutes } from './accounts/logoRoutes.js'
 import { registerAccountRoutes } from './accounts/routes.js'
 import { registerAlertRoutes } from './alerts/routes.js'
-import { createAuthenticationHook } from './auth/authenticate.js'
+import { createAuthenticationHook, createClosedAccountErrorHandler } from './auth/authenticate.js'
 import { registerAuthRoutes } from './auth/routes.js'
 import { registerBillingRoutes } from './billing/routes.js'
 import { ignoreContentTypeOfEmptyBody } from './http/emptyBody.js'
@@ -32,6 +32,7 @@ function registerAuthenticatedRoutes (app, dependencies) {
   app.decorateRequest('userId', null)
   app.addHook('onRoute', documentAuthenticatedRoute)
   app.addHook('onRequest', createAuthenticationHook(dependencies))
+  app.setErrorHandler(createClosedAccountErrorHandler(dependencies))
   app.addHook('onRequest', async (request, reply) => { reply.header('cache-control', 'no-store') })
   registerScopes(app, dependencies, [
     registerAccountRoutes,

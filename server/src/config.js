@@ -30,7 +30,8 @@ const oidcProviderSchema = z.object({
   domains: z.array(domainSchema).min(1),
   issuer: httpUrlSchema,
   clientId: z.string().min(1),
-  clientSecret: z.string().min(1)
+  clientSecret: z.string().min(1),
+  tokenEndpointAuthMethod: z.enum(['client_secret_basic', 'client_secret_post']).optional()
 })
 
 export const masterKeySchema = z.string().trim()
