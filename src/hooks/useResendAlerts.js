@@ -17,7 +17,7 @@ export function useResendAlerts (reportId) {
 
   function showResult ({ alerts }) {
     if (alerts.length > 0) showSuccessToast(`Sending ${formatCount(alerts.length, 'alert')}`)
-    else showWarningToast('Nothing was sent. Check these people in Recipients.')
+    else showWarningToast('Nothing was sent', 'Check these people in Recipients.')
     return queryClient.invalidateQueries({ queryKey: getReportKey(reportId) })
   }
 

@@ -20,9 +20,9 @@ export function formatDateTime (date) {
   return `${formatDay(date)}, ${formatTime(date)}`
 }
 
-/** Formats `date` as '14 June 2028'. */
+/** Formats `date` as '14 June 2028', with no-break spaces. */
 export function formatLongDate (date) {
-  return format(date, 'd MMMM yyyy')
+  return format(date, 'd\u00a0MMMM\u00a0yyyy')
 }
 
 /** Formats `date` as '15 Jun'. */

@@ -1,5 +1,5 @@
 import { isEntitledAt } from '@sitereel/contract'
-import { differenceInCalendarDays } from 'date-fns'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { formatCount } from './formatCount.js'
 
 /**

@@ -20,5 +20,5 @@ test('formatTime follows a 12-hour clock setting', () => {
 })
 
 test('formatLongDate spells out the month', () => {
-  expect(formatLongDate('2028-06-14T12:00')).toBe('14 June 2028')
+  expect(formatLongDate('2028-06-14T12:00')).toBe('14\u00a0June\u00a02028')
 })
