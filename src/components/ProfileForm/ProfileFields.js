@@ -1,19 +1,13 @@
-import { useFormState, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
+import { useIsContactMissing } from '../../hooks/useIsContactMissing.js'
 import { spacing } from '../../theme/index.js'
+import { getNextFieldProps } from '../../utils/getNextFieldProps.js'
 import { FormEmailField, FormPhoneField, FormTextField, Icon, Text } from '../ui/index.js'
 import { LogoField } from './LogoField.js'
 
 /** `form` is the result of useProfileForm. */
 export function ProfileFields ({ form: { control, setFocus, logo, setLogo } }) {
-  const { errors } = useFormState({ control })
-  const email = useWatch({ control, name: 'email' })
-  // The schema reports a missing contact detail on `email`, and either field can supply it.
-  const isContactMissing = Boolean(errors.email) && email.trim() === ''
-
-  const getNextFieldProps = (name) => (
-    { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(name) }
-  )
+  const isContactMissing = useIsContactMissing(control)
 
   return (
     <View style={styles.fields}>
@@ -24,7 +18,7 @@ export function ProfileFields ({ form: { control, setFocus, logo, setLogo } }) {
         label='Your name'
         autoCapitalize='words'
         autoComplete='name'
-        {...getNextFieldProps('phone')}
+        {...getNextFieldProps(setFocus, 'phone')}
       />
       <FormPhoneField
         control={control}
@@ -33,9 +27,15 @@ export function ProfileFields ({ form: { control, setFocus, logo, setLogo } }) {
         autoComplete='tel'
         isInvalid={isContactMissing}
         rules={{ deps: 'email' }}
-        {...getNextFieldProps('email')}
+        {...getNextFieldProps(setFocus, 'email')}
       />
-      <FormEmailField control={control} name='email' label='Email' autoComplete='email' {...getNextFieldProps('companyName')} />
+      <FormEmailField
+        control={control}
+        name='email'
+        label='Email'
+        autoComplete='email'
+        {...getNextFieldProps(setFocus, 'companyName')}
+      />
       <FormTextField
         control={control}
         name='companyName'

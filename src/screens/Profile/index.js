@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native'
 import { ProfileFields } from '../../components/ProfileForm/ProfileFields.js'
 import { useProfileForm } from '../../components/ProfileForm/useProfileForm.js'
 import { Button, DiscardChangesSheet, Header, Screen, Text } from '../../components/ui/index.js'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js'
+import { spacing } from '../../theme/index.js'
 import { showSuccessToast } from '../../utils/toast.js'
 
 export function ProfileScreen () {
@@ -17,6 +19,7 @@ export function ProfileScreen () {
     <Screen
       header={<Header title='Profile and branding' />}
       footer={<Button label='Save profile' isLoading={form.isSaving} onPress={form.handleSave} />}
+      contentStyle={styles.content}
     >
       <Text color='textSecondary'>Recipients see this on new reports. Sent reports don’t change.</Text>
       <ProfileFields form={form} />
@@ -24,3 +27,7 @@ export function ProfileScreen () {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm }
+})

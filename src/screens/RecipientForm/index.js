@@ -6,16 +6,15 @@ import { useLocalSearchParams } from 'expo-router'
 import { useAtomValue } from 'jotai'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
-import {
-  Button, DiscardChangesSheet, FormEmailField, FormPhoneField, FormTextField, Header, Screen
-} from '../../components/ui/index.js'
+import { StyleSheet } from 'react-native'
+import { Button, DiscardChangesSheet, Header, Screen } from '../../components/ui/index.js'
 import { useContactPicker } from '../../hooks/useContactPicker.js'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js'
 import { useSession } from '../../hooks/useSession.js'
 import { recipientsAtom } from '../../state.js'
 import { spacing } from '../../theme/index.js'
 import { showErrorToast, showSuccessToast } from '../../utils/toast.js'
+import { ContactFields } from './components/ContactFields.js'
 import { DefaultRecipientField } from './components/DefaultRecipientField.js'
 import { DeleteRecipientButton } from './components/DeleteRecipientButton.js'
 
@@ -30,7 +29,7 @@ export function RecipientFormScreen () {
   const [savedRecipient] = useState(() => recipients.find((recipient) => recipient.id === id))
   const [recipientId] = useState(() => savedRecipient?.id ?? newId ?? randomUUID())
 
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(recipientInputSchema),
     mode: 'onTouched',
     defaultValues: { ...getContactValues(savedRecipient ?? contact), isDefault: savedRecipient?.isDefault ?? false }
@@ -49,28 +48,27 @@ export function RecipientFormScreen () {
   })
   const submitForm = handleSubmit((values) => saveMutation.mutate(values))
 
+  const footer = (
+    <>
+      <Button label='Save recipient' isLoading={saveMutation.isPending} onPress={submitForm} />
+      {savedRecipient && <DeleteRecipientButton recipient={savedRecipient} onDeleted={leaveScreen} />}
+    </>
+  )
+
   return (
     <Screen
       header={<Header leading='close' title={savedRecipient ? 'Edit recipient' : 'New recipient'} />}
-      footer={<Button label='Save recipient' isLoading={saveMutation.isPending} onPress={submitForm} />}
+      footer={footer}
       contentStyle={styles.content}
     >
       <Button label='Choose from contacts' icon='person-circle-outline' variant='secondary' onPress={pickContact} />
-      <FormTextField control={control} name='name' label='Name' autoCapitalize='words' autoComplete='off' />
-      <FormEmailField control={control} name='email' label='Email' autoComplete='off' />
-      <FormPhoneField control={control} name='phone' label='Mobile number' autoComplete='off' rules={{ deps: 'email' }} />
+      <ContactFields control={control} setFocus={setFocus} />
       <DefaultRecipientField control={control} />
-      {savedRecipient && (
-        <View style={styles.deletion}>
-          <DeleteRecipientButton recipient={savedRecipient} onDeleted={leaveScreen} />
-        </View>
-      )}
       <DiscardChangesSheet {...discardSheetProps} />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.sm },
-  deletion: { marginTop: 'auto' }
+  content: { gap: spacing.lg, paddingTop: spacing.sm }
 })

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { faults } from '../../../../test-support/fakeServer/index.js'
 import { TOM } from '../../../../test-support/fixtures.js'
-import { fillField, pressButton } from '../../../../test-support/interactions.js'
+import { fillField, pressButton, pressSheetButton } from '../../../../test-support/interactions.js'
 import { renderSignedInApp } from '../../../../test-support/renderApp.js'
 
 async function openForm () {
@@ -23,7 +23,7 @@ test('a confirmed deletion removes the recipient from the server', async () => {
   const { server, account } = await openForm()
 
   await pressButton('Delete recipient')
-  await pressButton('Delete')
+  await pressSheetButton('Delete recipient')
 
   await waitFor(() => expect(server.listRecipients(account.id)).toEqual([]))
 })
