@@ -29,6 +29,19 @@ test('a contact is saved on the server in normalised form', async ({ page, serve
   await expect.poll(() => listRecipients(account)).toMatchObject([{ email: 'helen@example.com', phone: '+447700900764' }])
 })
 
+test('a double tap on Add recipient opens one form', async ({ page, server }) => {
+  await openApp(page, server, await createAccount(server))
+  await openTab(page, 'Recipients')
+
+  await getButton(page, 'Add recipient').evaluate((button) => {
+    button.click()
+    button.click()
+  })
+  await getButton(page, 'Close').click()
+
+  await expect(page.getByText('Who gets your reports?')).toBeVisible()
+})
+
 test('a recipient deleted offline is deleted on the server when the network returns', async ({ page, server }) => {
   const account = await createAccount(server, { recipients: [TOM] })
   await openApp(page, server, account)
@@ -36,7 +49,7 @@ test('a recipient deleted offline is deleted on the server when the network retu
   await page.getByRole('button', { name: TOM.email }).click()
   await page.context().setOffline(true)
   await getButton(page, 'Delete recipient').click()
-  await getButton(page, 'Delete').click()
+  await getButton(page.getByRole('dialog'), 'Delete recipient').click()
   await expect(page.getByText('Who gets your reports?')).toBeVisible()
 
   await page.context().setOffline(false)

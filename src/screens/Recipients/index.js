@@ -10,49 +10,58 @@ import { spacing } from '../../theme/index.js'
 import { searchRecipients } from '../../utils/searchRecipients.js'
 import { RecipientList } from './components/RecipientList.js'
 
-const openNewRecipientForm = (contact) => router.push({ pathname: '/recipient/new', params: contact })
+function AddButton ({ onAdd }) {
+  return <Button label='Add recipient' icon='person-add' onPress={() => onAdd()} />
+}
+
+function NoRecipients ({ onAdd }) {
+  const pickContact = useContactPicker(onAdd)
+  return (
+    <EmptyState
+      icon='people-outline'
+      title='Who gets your reports?'
+      message='Add a customer or your office. They get a link by email or text, with no app to install.'
+    >
+      <AddButton onAdd={onAdd} />
+      <Button label='Choose from contacts' variant='secondary' onPress={pickContact} />
+    </EmptyState>
+  )
+}
 
 export function RecipientsScreen () {
   const recipients = useAtomValue(recipientsAtom)
-  const [query, setQuery] = useState('')
-  const pickContact = useContactPicker(openNewRecipientForm)
+  const [search, setSearch] = useState('')
+  const hasRecipients = recipients.length > 0
+  const matchingRecipients = searchRecipients(recipients, search)
 
-  const title = <ScreenTitle title='Recipients' />
-  const retryBanner = <RetryBanner message='Changes will sync later.' />
-  const addButton = <Button label='Add recipient' icon='person-add' onPress={() => openNewRecipientForm({})} />
-
-  if (recipients.length === 0) {
-    return (
-      <Screen isTab header={title}>
-        {retryBanner}
-        <EmptyState
-          icon='people-outline'
-          title='Who gets your reports?'
-          message='Add a customer or your office. They get a link by email or text, with no app to install.'
-        >
-          {addButton}
-          <Button label='Choose from contacts' variant='secondary' onPress={pickContact} />
-        </EmptyState>
-      </Screen>
-    )
+  function openNewRecipientForm (contact) {
+    // The search could hide the new recipient.
+    setSearch('')
+    router.navigate({ pathname: '/recipient/new', params: contact })
   }
 
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <RetryBanner message='Changes will sync later.' />
+      {hasRecipients && <SearchField value={search} onChangeText={setSearch} placeholder='Search recipients' />}
+    </View>
+  )
+  const emptyContent = hasRecipients
+    ? <NoSearchResults query={search} message='Try a name, an email or a number.' onClear={() => setSearch('')} />
+    : <NoRecipients onAdd={openNewRecipientForm} />
+
   return (
-    <Screen isTab isScrollable={false} header={title} footer={addButton}>
-      <View style={styles.controls}>
-        {retryBanner}
-        <SearchField placeholder='Search recipients' value={query} onChangeText={setQuery} />
-      </View>
-      <RecipientList
-        recipients={searchRecipients(recipients, query)}
-        emptyState={
-          <NoSearchResults query={query} message='Try a name, an email or a number.' onClear={() => setQuery('')} />
-        }
-      />
+    <Screen
+      isTab
+      isScrollable={false}
+      header={<ScreenTitle title='Recipients' />}
+      footer={hasRecipients && <AddButton onAdd={openNewRecipientForm} />}
+    >
+      <RecipientList header={listHeader} recipients={matchingRecipients} emptyContent={emptyContent} />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.buttonGap, paddingHorizontal: spacing.gutter }
+  listHeader: { gap: spacing.buttonGap }
 })

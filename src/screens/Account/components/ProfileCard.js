@@ -4,7 +4,7 @@ import { CompanyLogo } from '../../../components/CompanyLogo/index.js'
 import { Avatar, Card, ListRow } from '../../../components/ui/index.js'
 import { useUser } from '../../../hooks/useUser.js'
 
-const openProfile = () => router.push('/profile')
+const openProfile = () => router.navigate('/profile')
 
 export function ProfileCard () {
   const { name, email, phone, companyName, logoUrl } = useUser()

@@ -7,6 +7,8 @@ import { radii, spacing, useStyles } from '../../../theme/index.js'
 import { formatLongDate } from '../../../utils/formatDates.js'
 import { formatTrialDaysLeft, getSubscriptionStatus } from '../../../utils/subscriptionStatus.js'
 
+const openSubscription = () => router.navigate('/subscription')
+
 function describeStatus ({ state, hasSubscribed, trialDaysLeft, trialEndsAt, renewsAt }) {
   if (state === 'trial') {
     return { title: `Free trial · ${formatTrialDaysLeft(trialDaysLeft)}`, detail: `Ends ${formatLongDate(trialEndsAt)}` }
@@ -21,7 +23,7 @@ export function SubscriptionCard () {
   const { title, detail } = describeStatus(status)
 
   return (
-    <PressableScale aria-label={`${title}. ${detail}`} style={styles.card} onPress={() => router.push('/subscription')}>
+    <PressableScale aria-label={`${title}. ${detail}`} style={styles.card} onPress={openSubscription}>
       <View style={styles.row}>
         <BrandMark size={36} />
         <View style={styles.text}>

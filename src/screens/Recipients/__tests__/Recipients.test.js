@@ -35,6 +35,18 @@ test('Clear search restores the list after a search without results', async () =
   expect(screen.getByText('Priya Shah')).toBeOnTheScreen()
 })
 
+test('a recipient added during a search is listed', async () => {
+  await renderList()
+  await fillField('Search recipients', 'Harbour')
+  await pressButton('Add recipient')
+  await fillField('Name', 'Helen Marsh')
+  await fillField('Email', 'helen@example.com')
+
+  await pressButton('Save recipient')
+
+  expect(await screen.findByRole('button', { name: /Helen Marsh/ })).toBeOnTheScreen()
+})
+
 test('Choose from contacts on the empty state opens a filled form', async () => {
   fakeContacts.pickedContact = { fullName: 'Helen Marsh', emails: [{ address: 'helen+site@example.com' }], phones: [] }
   await renderSignedInApp({ url: '/recipients' })

@@ -1,3 +1,5 @@
+import { useScrollToTop } from 'expo-router'
+import { useRef } from 'react'
 import { SectionList, StyleSheet } from 'react-native'
 import { CardSegment, SectionLabel } from '../../../components/ui/index.js'
 import { spacing } from '../../../theme/index.js'
@@ -12,9 +14,13 @@ function groupRecipients (recipients) {
   ].filter(({ data }) => data.length > 0)
 }
 
-export function RecipientList ({ recipients, emptyState }) {
+export function RecipientList ({ recipients, header, emptyContent }) {
+  const listRef = useRef(null)
+  useScrollToTop(listRef)
+
   return (
     <SectionList
+      ref={listRef}
       sections={groupRecipients(recipients)}
       renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
       renderItem={({ item, index, section }) => (
@@ -22,8 +28,10 @@ export function RecipientList ({ recipients, emptyState }) {
           <RecipientRow recipient={item} />
         </CardSegment>
       )}
-      ListEmptyComponent={emptyState}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyContent}
       stickySectionHeadersEnabled={false}
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={styles.content}
