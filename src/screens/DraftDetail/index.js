@@ -54,6 +54,6 @@ export function DraftDetailScreen () {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 6, paddingHorizontal: spacing.xs },
+  heading: { gap: spacing.labelGap, paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm }
 })

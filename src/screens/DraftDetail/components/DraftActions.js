@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { SendButton } from '../../../components/reports/SendButton.js'
 import { Button, ButtonRow } from '../../../components/ui/index.js'
 import { useAdapters } from '../../../contexts/AdaptersContext.js'
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow.js'
 import { useSendReport } from '../../../hooks/useSendReport.js'
 import { hasLocalVideo } from '../../../utils/queueItems.js'
 import { showErrorToast } from '../../../utils/toast.js'
@@ -9,6 +10,7 @@ import { showErrorToast } from '../../../utils/toast.js'
 export function DraftActions ({ item, onDelete }) {
   const { videoFiles } = useAdapters()
   const { mutate: sendReport } = useSendReport()
+  const hasIcons = !useIsNarrowWindow()
   const hasVideo = hasLocalVideo(item)
   const isUploading = item.state === 'uploading'
   const openSending = () => router.replace(`/sending/${item.reportId}`)
@@ -22,9 +24,9 @@ export function DraftActions ({ item, onDelete }) {
       )}
       <ButtonRow>
         {item.state === 'failed' && hasVideo && (
-          <Button label='Save video' icon='download-outline' variant='outline' onPress={saveVideo} />
+          <Button label='Save video' icon={hasIcons && 'download-outline'} variant='outline' onPress={saveVideo} />
         )}
-        <Button label='Delete draft' icon='trash-outline' variant='danger' onPress={onDelete} />
+        <Button label='Delete draft' icon={hasIcons && 'trash-outline'} variant='danger' onPress={onDelete} />
       </ButtonRow>
     </>
   )

@@ -3,9 +3,17 @@ import { StyleSheet, View } from 'react-native'
 import { Card, Text } from '../../../components/ui/index.js'
 import { useRecipientsByIds } from '../../../hooks/useRecipientsByIds.js'
 import { spacing } from '../../../theme/index.js'
+import { formatNameList } from '../../../utils/formatNames.js'
 import { formatSize } from '../../../utils/formatSizes.js'
 
 const LABEL_BY_MODE = { live: 'Live', hq: 'High Quality' }
+const MAX_FULL_NAME_COUNT = 6
+
+function formatRecipients (recipients) {
+  if (recipients.length === 0) return 'No one'
+  if (recipients.length > MAX_FULL_NAME_COUNT) return formatNameList(recipients)
+  return recipients.map(({ name }) => name).join(', ')
+}
 
 function formatLocation (item) {
   if (item.lat === null) return 'Not provided'
@@ -23,10 +31,10 @@ function MetadataRow ({ label, value }) {
 }
 
 export function DraftMetadata ({ item }) {
-  const recipientNames = useRecipientsByIds(item.recipientIds).map(({ name }) => name)
+  const recipients = useRecipientsByIds(item.recipientIds)
   return (
     <Card hasDividers style={styles.card}>
-      <MetadataRow label='Send to' value={recipientNames.join(', ') || 'No one'} />
+      <MetadataRow label='Send to' value={formatRecipients(recipients)} />
       <MetadataRow label='Location' value={formatLocation(item)} />
       <MetadataRow label='Video' value={`${LABEL_BY_MODE[item.mode]} · ${formatSize(item.sizeBytes)}`} />
     </Card>

@@ -6,7 +6,12 @@ import { formatTime } from '../../../utils/formatDates.js'
 import { formatAttemptCount, getQueueStatus } from '../../../utils/queueItems.js'
 
 const NOTICE_BY_STATUS = {
-  draft: { tone: 'info', icon: 'information-circle', title: 'Not sent', message: 'It stays here until you send it.' },
+  draft: {
+    tone: 'info',
+    icon: 'information-circle',
+    title: 'Not sent',
+    message: 'It stays here until you send it, and gets a new link when you do.'
+  },
   offline: { tone: 'warning', icon: 'cloud-offline', title: 'Waiting for signal', message: 'It sends when connected.' }
 }
 

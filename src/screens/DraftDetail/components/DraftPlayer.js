@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
 import { useVideoPlayer, VideoView } from 'expo-video'
 import { StyleSheet, View } from 'react-native'
 import { useAdapters } from '../../../contexts/AdaptersContext.js'
-import { radii } from '../../../theme/index.js'
+import { radii, useIsShortWindow } from '../../../theme/index.js'
 
 function Video ({ uri }) {
   const player = useVideoPlayer(uri)
@@ -12,15 +13,19 @@ function Video ({ uri }) {
 
 export function DraftPlayer ({ path }) {
   const { videoFiles } = useAdapters()
+  // A mounted player would keep playing under the next screen.
+  const isFocused = useIsFocused()
+  // A lower frame keeps the reason for a failure in view on a small phone.
+  const aspectRatio = useIsShortWindow() ? 2 : 1.5
   const { data: uri } = useQuery({
     queryKey: ['videoUri', path],
     queryFn: () => videoFiles.getUri(path),
     staleTime: 'static'
   })
-  return <View style={styles.frame}>{uri && <Video uri={uri} />}</View>
+  return <View style={[styles.frame, { aspectRatio }]}>{uri && isFocused && <Video uri={uri} />}</View>
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 3 / 2, overflow: 'hidden', borderRadius: radii.card, backgroundColor: 'black' },
+  frame: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: 'black' },
   video: { width: '100%', height: '100%' }
 })

@@ -75,10 +75,18 @@ test('Cancel sending deletes the upload and keeps the video as a draft', async (
 
   await pressButton('Cancel sending')
 
-  await screen.findByText('Sending cancelled. Kept as a draft.')
+  await screen.findByText('Sending cancelled')
   await waitForPathname(`/draft/${item.reportId}`)
   expect(server.getReport(item.reportId)).toBeUndefined()
   expect(item.file.exists).toBe(true)
+})
+
+test('Cancel sending warns that the link no longer works', async () => {
+  await renderRunningUpload()
+
+  await pressButton('Cancel sending')
+
+  expect(await screen.findByText('Its link no longer works.')).toBeOnTheScreen()
 })
 
 test('Cancel sending says so when the server has already accepted the report', async () => {
@@ -87,7 +95,7 @@ test('Cancel sending says so when the server has already accepted the report', a
 
   await pressButton('Cancel sending')
 
-  expect(await screen.findByText('Too late to cancel. This report was already sent.')).toBeOnTheScreen()
+  expect(await screen.findByText('Too late to cancel')).toBeOnTheScreen()
 })
 
 test('a processing report cannot be cancelled', async () => {

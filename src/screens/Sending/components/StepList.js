@@ -27,14 +27,15 @@ function StoppedPercent ({ item }) {
 
 export function StepList ({ item, status }) {
   const recipients = useRecipientsByIds(item.recipientIds)
+  const hasVideo = hasLocalVideo(item)
   const uploadStep = UPLOAD_STEP_BY_STATUS[status]
   const isStopped = uploadStep.state === 'paused' || uploadStep.state === 'failed'
   const alertLabel = recipients.length > 0 ? `Alerting ${formatNameList(recipients)}` : 'No one to alert'
 
   return (
     <View style={styles.list}>
-      <Step {...(hasLocalVideo(item) ? SAVED_STEP : MISSING_VIDEO_STEP)}>
-        {isStopped && <Text variant='subhead' color='textSecondary'>{formatSize(item.sizeBytes)}</Text>}
+      <Step {...(hasVideo ? SAVED_STEP : MISSING_VIDEO_STEP)}>
+        {isStopped && hasVideo && <Text variant='subhead' color='textSecondary'>{formatSize(item.sizeBytes)}</Text>}
       </Step>
       <Step {...uploadStep}>
         {status === 'backoff' && <NextTryText variant='subhead' prefix='in' nextTryAt={item.nextTryAt} />}

@@ -11,9 +11,15 @@ import { UnsentFooter } from './UnsentFooter.js'
 
 const SAFE_VIDEO_MESSAGE = 'Your video is safe on this phone and no alerts have gone out.'
 
+function CancelButton ({ item }) {
+  const { mutate: cancelSending, isPending } = useCancelSending()
+  return (
+    <Button label='Cancel sending' variant='plain' isCompact isLoading={isPending} onPress={() => cancelSending(item)} />
+  )
+}
+
 export function UnsentReport ({ item, thumbnail }) {
   const status = getQueueStatus(item, useAtomValue(isOnlineAtom))
-  const { cancelSending, isCancelling } = useCancelSending(item.reportId)
   const isCancellable = status === 'queued' || status === 'uploading'
   const footer = <UnsentFooter item={item} status={status} />
 
@@ -26,9 +32,7 @@ export function UnsentReport ({ item, thumbnail }) {
       )}
       <Card hasDividers>
         <StepList item={item} status={status} />
-        {isCancellable && (
-          <Button label='Cancel sending' variant='plain' isCompact isLoading={isCancelling} onPress={cancelSending} />
-        )}
+        {isCancellable && <CancelButton item={item} />}
       </Card>
       {status === 'offline' && (
         <Notice
