@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { LoadFailure } from '../../components/reports/LoadFailure.js'
 import { RetryBanner } from '../../components/RetryBanner/index.js'
 import { Button, EmptyState, NoSearchResults, Screen, ScreenTitle, SearchField } from '../../components/ui/index.js'
+import { spacing } from '../../theme/index.js'
 import { ReportList } from './components/ReportList.js'
 import { ReportListSkeleton } from './components/ReportListSkeleton.js'
 import { useReportList } from './useReportList.js'
@@ -54,5 +55,5 @@ export function ReportsScreen () {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { gap: 10 }
+  listHeader: { gap: spacing.buttonGap }
 })

@@ -33,13 +33,23 @@ test('the delivery row counts sent and failed alerts', async () => {
   expect(screen.getByText('1 failed')).toBeOnTheScreen()
 })
 
-test('the delivery sheet gives the address and the reason of a failed alert', async () => {
-  await renderSentReport('report', FAILED_TEXT)
+test('the delivery row says when there was no one to alert', async () => {
+  await renderSentReport('report', { alerts: [] })
+
+  expect(await screen.findByRole('button', { name: /Delivery.*No one was alerted/ })).toBeOnTheScreen()
+})
+
+test.each([
+  ['address_rejected', 'The text couldn’t be sent to this number.'],
+  ['account_disabled', 'Your account was switched off before this could be sent.'],
+  ['unknown_reason', 'This alert couldn’t be sent.']
+])('the delivery sheet gives the address and the reason of an alert that failed with %s', async (error, expected) => {
+  await renderSentReport('report', { textAlert: { state: 'failed', error } })
 
   await pressButton(/Delivery/)
 
   expect(await screen.findByText('+44 7700 900318')).toBeOnTheScreen()
-  expect(screen.getByText('The text couldn’t be sent to this number.')).toBeOnTheScreen()
+  expect(screen.getByText(expected)).toBeOnTheScreen()
 })
 
 test('the delivery sheet says when the report was first viewed', async () => {

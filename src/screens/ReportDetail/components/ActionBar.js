@@ -1,7 +1,8 @@
 import { useState } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { RecipientPicker } from '../../../components/RecipientPicker/index.js'
 import { Button, ButtonRow, useFooterPadding } from '../../../components/ui/index.js'
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow.js'
 import { useResendAlerts } from '../../../hooks/useResendAlerts.js'
 import { spacing, useStyles } from '../../../theme/index.js'
 import { copyReportLink } from '../../../utils/reportLinks.js'
@@ -10,13 +11,11 @@ import { DeliverySheet } from './DeliverySheet.js'
 import { ResendSheet } from './ResendSheet.js'
 
 const NO_IDS = []
-// In a narrower window the labels would wrap beside their icons.
-const MIN_WIDTH_FOR_ICONS = 375
 
 export function ActionBar ({ report, isStale }) {
   const styles = useStyles(createStyles)
   const paddingBottom = useFooterPadding()
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
+  const hasIcons = !useIsNarrowWindow()
   const [sheetName, setSheetName] = useState(null)
   const { mutate: resendAlerts, isPending: isResending } = useResendAlerts(report.id)
   const alerts = report.alerts ?? []
@@ -34,7 +33,7 @@ export function ActionBar ({ report, isStale }) {
 
   return (
     <View style={[styles.bar, { paddingBottom }]}>
-      <DeliveryRow report={report} isStale={isStale} hasIcon={hasIcons} onPress={() => setSheetName('delivery')} />
+      <DeliveryRow report={report} isStale={isStale} onPress={() => setSheetName('delivery')} />
       <ButtonRow>
         <Button
           label='Resend alerts'

@@ -1,4 +1,5 @@
 import { Badge, IconDisc, ListRow } from '../../../components/ui/index.js'
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow.js'
 import { ALERT_BADGE_BY_STATE, countAlerts } from '../../../utils/alerts.js'
 import { formatCount } from '../../../utils/formatCount.js'
 
@@ -7,19 +8,29 @@ function getPlaceholder (report, isStale) {
   return report.state === 'published' ? 'Checking…' : 'Alerts go out once the page is sealed'
 }
 
+function formatAlertSummary (alerts) {
+  if (alerts.length === 0) return 'No one was alerted'
+  return `${countAlerts(alerts, 'sent')} of ${formatCount(alerts.length, 'alert')} sent`
+}
+
 /** `isStale` says that the latest request for `report` failed. */
-export function DeliveryRow ({ report, isStale, hasIcon, onPress }) {
+export function DeliveryRow ({ report, isStale, onPress }) {
+  const isNarrowWindow = useIsNarrowWindow()
   const { alerts, state, firstViewedAt } = report
-  const rowProps = { title: 'Delivery', isFlush: true, leading: hasIcon && <IconDisc icon='paper-plane' tone='neutral' /> }
-  if (!alerts || state !== 'published') return <ListRow {...rowProps} subtitle={getPlaceholder(report, isStale)} />
+  const icon = !isNarrowWindow && <IconDisc icon='paper-plane' tone='neutral' />
+  if (!alerts || state !== 'published') {
+    return <ListRow title='Delivery' subtitle={getPlaceholder(report, isStale)} leading={icon} isFlush />
+  }
 
   const failedCount = countAlerts(alerts, 'failed')
-  const summary = `${countAlerts(alerts, 'sent')} of ${formatCount(alerts.length, 'alert')} sent`
+  const summary = formatAlertSummary(alerts)
   return (
     <ListRow
-      {...rowProps}
+      title='Delivery'
       subtitle={firstViewedAt ? `${summary} · Viewed` : summary}
-      trailing={failedCount > 0 && <Badge {...ALERT_BADGE_BY_STATE.failed} label={`${failedCount} failed`} />}
+      leading={icon}
+      badge={failedCount > 0 && <Badge {...ALERT_BADGE_BY_STATE.failed} label={`${failedCount} failed`} />}
+      isFlush
       hasChevron
       onPress={onPress}
     />

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai'
 import { useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Button, EmptyState, Spinner } from '../../../components/ui/index.js'
 import { useAdapters } from '../../../contexts/AdaptersContext.js'
 import { isOnlineAtom } from '../../../state.js'
@@ -45,8 +46,9 @@ export function ReportPage ({ shareUrl }) {
     )
   }
 
+  // The keyboard would cover the comment form on Android, whereas the iOS web view insets itself.
   return (
-    <View style={styles.page}>
+    <KeyboardAvoidingView behavior='padding' automaticOffset enabled={Platform.OS === 'android'} style={styles.page}>
       <WebView
         // With this parameter the sender's own playback does not count as a view.
         source={{ uri: `${shareUrl}?viewer=sender` }}
@@ -65,7 +67,7 @@ export function ReportPage ({ shareUrl }) {
         onRenderProcessGone={handleFailure}
       />
       {loadState === 'loading' && <Spinner aria-label='Loading the report page' size='large' style={styles.spinner} />}
-    </View>
+    </KeyboardAvoidingView>
   )
 }
 

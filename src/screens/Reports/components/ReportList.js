@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
+import { useScrollToTop } from 'expo-router'
+import { useRef } from 'react'
 import { RefreshControl, SectionList, StyleSheet } from 'react-native'
 import { SectionLabel } from '../../../components/ui/index.js'
 import { useSession } from '../../../hooks/useSession.js'
@@ -17,6 +19,8 @@ function renderRow ({ item, index, section: { Row, data } }) {
 
 export function ReportList ({ query, unsentItems, sentReports, header, emptyContent }) {
   const { colors } = useTheme()
+  const listRef = useRef(null)
+  useScrollToTop(listRef)
   const { mutate: refresh, isPending: isRefreshing } = useMutation({ mutationFn: useSession().synchronize })
   const sections = [
     { key: 'unsent', title: `Not sent yet · ${unsentItems.length}`, data: unsentItems, Row: UnsentRow },
@@ -27,6 +31,7 @@ export function ReportList ({ query, unsentItems, sentReports, header, emptyCont
 
   return (
     <SectionList
+      ref={listRef}
       testID='report-list'
       sections={sections}
       keyExtractor={getRowKey}

@@ -26,6 +26,7 @@ function StatusDetail ({ item }) {
 export function UnsentRow ({ item, isFirst, isLast }) {
   const thumbnail = useLocalThumbnail(item.reportId, item.localFileUri)
   const { mutate: sendReport } = useSendReport()
+  const placeholderIcon = hasLocalVideo(item) ? 'videocam-outline' : 'videocam-off-outline'
   const retryButton = item.state === 'failed' && hasLocalVideo(item) && (
     <IconButton
       icon='refresh'
@@ -38,7 +39,7 @@ export function UnsentRow ({ item, isFirst, isLast }) {
     <ReportRow
       report={item}
       href={isSending(item) ? `/sending/${item.reportId}` : `/draft/${item.reportId}`}
-      thumbnail={<Thumbnail source={thumbnail} durationS={item.durationS} />}
+      thumbnail={<Thumbnail source={thumbnail} durationS={item.durationS} icon={placeholderIcon} />}
       action={retryButton}
       isFirst={isFirst}
       isLast={isLast}
