@@ -3,11 +3,13 @@ import { router } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
 import { useSendReport } from '../../hooks/useSendReport.js'
 import { radii, sizes, spacing } from '../../theme/index.js'
+import { hasLocalVideo } from '../../utils/queueItems.js'
 import { Button, Icon, PressableScale, Text } from '../ui/index.js'
 
 export function FailureSummary ({ items }) {
   const { mutate: sendReport } = useSendReport()
   const isSingle = items.length === 1
+  const retryableItems = items.filter(hasLocalVideo)
 
   return (
     <View style={styles.row}>
@@ -23,13 +25,15 @@ export function FailureSummary ({ items }) {
           <Text variant='caption' color='onBrandMuted' numberOfLines={1}>{items.map(getReportTitle).join(', ')}</Text>
         </View>
       </PressableScale>
-      <Button
-        label='Retry'
-        aria-label='Retry failed reports'
-        isCompact
-        style={styles.button}
-        onPress={() => items.forEach(({ reportId }) => sendReport(reportId))}
-      />
+      {retryableItems.length > 0 && (
+        <Button
+          label='Retry'
+          aria-label='Retry failed reports'
+          isCompact
+          style={styles.button}
+          onPress={() => retryableItems.forEach(({ reportId }) => sendReport(reportId))}
+        />
+      )}
     </View>
   )
 }

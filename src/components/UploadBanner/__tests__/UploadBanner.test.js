@@ -43,3 +43,11 @@ test('Retry sends every failed report, and the banner goes', async () => {
   await waitFor(() => expect(server.listReports(account.id)).toMatchObject(Array(2).fill({ state: 'published' })))
   await waitFor(() => expect(screen.queryByText(/Mill Lane/)).toBeNull())
 })
+
+test('offers no Retry for a report whose video is missing', async () => {
+  await renderAppWithReports({ url: '/account', unsent: [{ ...FAILED_FIELDS, lastError: 'file_missing' }] })
+
+  await screen.findByText('A report didn’t send')
+
+  expect(screen.queryByRole('button', { name: 'Retry failed reports' })).toBeNull()
+})
