@@ -56,7 +56,7 @@ export function SingleSignOnScreen () {
         autoComplete='email'
         autoFocus={initialEmail === ''}
         enterKeyHint='go'
-        onSubmitEditing={startSignOn}
+        onSubmitEditing={formState.isSubmitting ? undefined : startSignOn}
         style={styles.field}
       />
       <Notice

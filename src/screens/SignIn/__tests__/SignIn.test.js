@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { faults } from '../../../../test-support/fakeServer/index.js'
-import { fillField, pressButton } from '../../../../test-support/interactions.js'
+import { fillField, pressButton, waitForPathname } from '../../../../test-support/interactions.js'
 import { renderSignedOutApp } from '../../../../test-support/renderApp.js'
+import { createDeferred } from '../../../utils/deferred.js'
 
 async function requestCode (email) {
   await fillField('Email', email)
@@ -34,6 +35,19 @@ test('a failed request shows the reason and keeps the address', async () => {
 
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com')
+})
+
+test('the return key requests no second code while the first request runs', async () => {
+  const { server, user } = await renderSignedOutApp()
+  const requestRelease = createDeferred()
+  server.addFault('POST /auth/code', faults.holdRequest(requestRelease.promise))
+  await user.type(screen.getByLabelText('Email'), 'maya@example.com', { submitEditing: true })
+
+  await user.type(screen.getByLabelText('Email'), '', { submitEditing: true })
+  requestRelease.resolve()
+
+  await waitForPathname('/code')
+  expect(server.listCalls('POST /auth/code')).toHaveLength(1)
 })
 
 test('sso_required opens company sign-on with the address filled in', async () => {

@@ -4,10 +4,12 @@ import { router } from 'expo-router'
 import { useForm } from 'react-hook-form'
 import { Button, FormEmailField } from '../../../components/ui/index.js'
 import { useAuth } from '../../../hooks/useAuth.js'
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow.js'
 import { getErrorText } from '../../../utils/errorMessages.js'
 
 export function SignInForm () {
   const { api } = useAuth()
+  const isNarrowWindow = useIsNarrowWindow()
   const { control, formState, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(requestCodeSchema),
     defaultValues: { email: '' }
@@ -33,12 +35,13 @@ export function SignInForm () {
         placeholder='you@company.com'
         autoComplete='email'
         enterKeyHint='send'
-        onSubmitEditing={requestCode}
+        // A second request would invalidate the first code.
+        onSubmitEditing={formState.isSubmitting ? undefined : requestCode}
       />
       <Button label='Email me a code' isLoading={formState.isSubmitting} onPress={requestCode} />
       <Button
         label='Use company single sign-on'
-        icon='business-outline'
+        icon={!isNarrowWindow && 'business-outline'}
         variant='secondary'
         onPress={() => openSingleSignOn(getValues())}
       />
