@@ -10,10 +10,19 @@ const FEATURES = [
 ]
 
 function PriceRow ({ plan, isActive }) {
+  if (!plan) {
+    return (
+      <View style={styles.priceRow}>
+        <Spinner aria-hidden />
+        <Text color='textSecondary'>Getting the price…</Text>
+      </View>
+    )
+  }
+
   return (
     <View style={styles.priceRow}>
       <View style={styles.price}>
-        {plan ? <Text variant='title1'>{plan.priceText}</Text> : <Spinner aria-label='Loading the price' />}
+        <Text variant='title1'>{plan.priceText}</Text>
         <Text color='textSecondary'>a month, per user</Text>
       </View>
       {isActive && <Badge tone='success' icon='checkmark-circle' label='Active' />}

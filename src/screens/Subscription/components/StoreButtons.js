@@ -1,15 +1,20 @@
 import { Button, ButtonRow } from '../../../components/ui/index.js'
 import { useStoreActions } from '../useStoreActions.js'
 
+function StoreButton ({ mutation, ...buttonProps }) {
+  return <Button isLoading={mutation.isPending} onPress={() => mutation.mutate()} {...buttonProps} />
+}
+
 export function StoreButtons ({ isActive, isDisabled }) {
   const { purchaseMutation, restoreMutation, manageMutation } = useStoreActions()
-  const getButtonProps = (mutation) => ({ isDisabled, isLoading: mutation.isPending, onPress: () => mutation.mutate() })
-  const restoreButton = <Button label='Restore' variant='secondary' isCompact {...getButtonProps(restoreMutation)} />
+  const restoreButton = (
+    <StoreButton label='Restore' variant='secondary' isCompact isDisabled={isDisabled} mutation={restoreMutation} />
+  )
 
   if (isActive) {
     return (
       <>
-        <Button label='Manage' icon='open-outline' {...getButtonProps(manageMutation)} />
+        <StoreButton label='Manage' icon='open-outline' isDisabled={isDisabled} mutation={manageMutation} />
         {restoreButton}
       </>
     )
@@ -17,10 +22,10 @@ export function StoreButtons ({ isActive, isDisabled }) {
 
   return (
     <>
-      <Button label='Subscribe' {...getButtonProps(purchaseMutation)} />
+      <StoreButton label='Subscribe' isDisabled={isDisabled} mutation={purchaseMutation} />
       <ButtonRow>
         {restoreButton}
-        <Button label='Manage' variant='secondary' isCompact {...getButtonProps(manageMutation)} />
+        <StoreButton label='Manage' variant='secondary' isCompact isDisabled={isDisabled} mutation={manageMutation} />
       </ButtonRow>
     </>
   )
