@@ -1,15 +1,13 @@
-import sharp from 'sharp'
-import { getArtworkPath } from '../../dev/seed/sceneVideo.js'
 import {
   createAccount, getButton, getField, getHeading, openApp, openTab, PRIYA, setTrialDaysLeft
 } from '../support/app.js'
 import { expect, test } from '../support/fixtures.js'
+import { renderSampleLogo } from '../support/logo.js'
 import { saveScreenshot } from '../support/screenshots.js'
 
 test('account in trial', async ({ page, server }) => {
   const account = await createAccount(server)
-  const logo = await sharp(getArtworkPath('logo')).png().toBuffer()
-  await account.client.put('/me/logo', logo, { headers: { 'content-type': 'image/png' } })
+  await account.client.put('/me/logo', await renderSampleLogo(), { headers: { 'content-type': 'image/png' } })
   await setTrialDaysLeft(server, 12)
   await openApp(page, server, account)
   await openTab(page, 'Account')
@@ -42,4 +40,19 @@ test('ended trial and purchase', async ({ page, server }) => {
   await getButton(page, 'Subscribe').click()
   await expect(getHeading(page, 'You’re all set')).toBeVisible()
   await saveScreenshot(page, 'subscription-active')
+})
+
+test('a long name without a company, offline after the trial', async ({ page, server }) => {
+  const profile = {
+    name: 'Maya Oluwaseun Adaeze Okafor-Featherstonehaugh',
+    email: 'maya.okafor-featherstonehaugh@alder-and-finch.example.com',
+    companyName: null
+  }
+  const account = await createAccount(server, { profile })
+  await setTrialDaysLeft(server, -1)
+  await openApp(page, server, account)
+  await openTab(page, 'Account')
+  await page.context().setOffline(true)
+  await expect(page.getByText('Showing your saved profile.')).toBeVisible()
+  await saveScreenshot(page, 'account-long-name-offline')
 })

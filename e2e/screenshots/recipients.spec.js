@@ -6,7 +6,7 @@ const OTHER_RECIPIENTS = [
   { name: 'Dan Whitlock', email: null, phone: '+447700900527' },
   { name: 'Helen Marsh', email: 'helen@example.com', phone: '+447700900764' },
   { name: 'Luis Ortega', email: 'luis@example.com' },
-  { name: 'Site Office', email: 'office@example.com' }
+  { name: 'Site Office', email: 'site.office@alderfinch.example', isDefault: true }
 ]
 
 async function openRecipients (page, server, recipients) {
@@ -22,6 +22,10 @@ test('empty list and new recipient', async ({ page, server }) => {
   await getButton(page, 'Add recipient').click()
   await expect(getHeading(page, 'New recipient')).toBeVisible()
   await saveScreenshot(page, 'recipient-new')
+
+  await getButton(page, 'Save recipient').click()
+  await expect(getField(page, 'Name')).toBeFocused()
+  await saveScreenshot(page, 'recipient-incomplete')
 })
 
 test('list, edit and search', async ({ page, server }) => {

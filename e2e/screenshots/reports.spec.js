@@ -4,6 +4,7 @@ import { advanceTime } from '../../server/test-support/advanceTime.js'
 import { postComment } from '../../server/test-support/pages.js'
 import { createAccount, getButton, getHeading, openApp, openTab, PRIYA, TOM } from '../support/app.js'
 import { expect, test } from '../support/fixtures.js'
+import { holdRequest } from '../support/holdRequest.js'
 import { recordReport } from '../support/recordReport.js'
 import {
   getReportRow, interceptReportCreation, LONGEST_JOB_NAME, openReportRow, publishReport, refuseNextText, refuseUploads
@@ -24,9 +25,7 @@ async function publishViewedReport (server, account) {
 
 test('loading, unreachable and empty', async ({ page, server }) => {
   await openApp(page, server, await createAccount(server))
-  const routePromise = new Promise((resolve) => page.route(`${server.url}/reports?*`, resolve, { times: 1 }))
-  await openTab(page, 'Reports')
-  const route = await routePromise
+  const route = await holdRequest(page, `${server.url}/reports?*`, () => openTab(page, 'Reports'))
   await saveScreenshot(page, 'reports-loading')
 
   await route.abort()
@@ -71,9 +70,7 @@ test('report detail and its sheets', async ({ page, server }) => {
   refuseNextText(server)
   await publishViewedReport(server, account)
   await openApp(page, server, account)
-  const routePromise = new Promise((resolve) => page.route(/viewer=sender/, resolve, { times: 1 }))
-  await openReportRow(page, '14 Mill Lane')
-  const route = await routePromise
+  const route = await holdRequest(page, /viewer=sender/, () => openReportRow(page, '14 Mill Lane'))
   await expect(page.getByText('1 failed')).toBeVisible()
   await saveScreenshot(page, 'report-loading')
 

@@ -43,6 +43,7 @@ test.describe('with jobs on demand', () => {
     await emulateUplink(session, -1)
     await getButton(page, 'Send report').click()
     await expect(page.getByText('Video uploaded')).toBeVisible()
+    await expect(page.getByText('Sending cancelled')).not.toBeInViewport()
     await saveScreenshot(page, 'sending-processing')
 
     refuseNextText(server)

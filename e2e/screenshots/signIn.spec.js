@@ -1,24 +1,21 @@
 import { getButton, getField, getHeading, MAYA } from '../support/app.js'
 import { expect } from '../support/fixtures.js'
+import { holdRequest } from '../support/holdRequest.js'
 import { saveScreenshot } from '../support/screenshots.js'
 import { openCompanySignOn, openProviderPage, test, WORK_EMAIL } from '../support/singleSignOn.js'
-
-/** Resolves to the route of the next request to `path` once `sendRequest` has made it, without answering it. */
-async function holdRequest (page, path, sendRequest) {
-  const routes = []
-  await page.route(`**${path}`, (route) => routes.push(route), { times: 1 })
-  await sendRequest()
-  await expect.poll(() => routes.length).toBe(1)
-  return routes[0]
-}
 
 test('sign in', async ({ page }) => {
   await page.goto('/')
   await expect(getField(page, 'Email')).toBeVisible()
   await saveScreenshot(page, 'sign-in')
 
+  await getField(page, 'Email').fill('maya@example')
+  await getButton(page, 'Email me a code').click()
+  await expect(page.getByText('Enter a full email')).toBeVisible()
+  await saveScreenshot(page, 'sign-in-invalid')
+
   await getField(page, 'Email').fill(MAYA.email)
-  const route = await holdRequest(page, '/auth/code', () => getButton(page, 'Email me a code').click())
+  const route = await holdRequest(page, '**/auth/code', () => getButton(page, 'Email me a code').click())
   await saveScreenshot(page, 'sign-in-sending')
 
   await route.abort()
@@ -32,7 +29,7 @@ test('code entry', async ({ page }) => {
   await codeField.fill('482')
   await saveScreenshot(page, 'code')
 
-  const route = await holdRequest(page, '/auth/verify', () => codeField.fill('482961'))
+  const route = await holdRequest(page, '**/auth/verify', () => codeField.fill('482961'))
   await saveScreenshot(page, 'code-verifying')
 
   await route.abort()
@@ -64,7 +61,7 @@ test('company sign-on', async ({ page }) => {
 })
 
 test('sign-on redirect', async ({ page }) => {
-  const route = await holdRequest(page, '/auth/sso/verify', () => page.goto('/sso?code=spent'))
+  const route = await holdRequest(page, '**/auth/sso/verify', () => page.goto('/sso?code=spent'))
   await saveScreenshot(page, 'sso-signing-in')
 
   await route.continue()

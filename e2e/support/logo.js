@@ -3,6 +3,8 @@ import { getArtworkPath } from '../../dev/seed/sceneVideo.js'
 
 export const OVERSIZED_IMAGE = Buffer.alloc(4_823_450)
 
+export const renderSampleLogo = () => sharp(getArtworkPath('logo')).resize(640).png().toBuffer()
+
 /** Picks `buffer`, by default the sample company's logo, in the profile form. */
 export async function pickLogo (page, buffer) {
   const [fileChooser] = await Promise.all([
@@ -12,6 +14,6 @@ export async function pickLogo (page, buffer) {
   await fileChooser.setFiles({
     name: 'logo.png',
     mimeType: 'image/png',
-    buffer: buffer ?? await sharp(getArtworkPath('logo')).resize(640).png().toBuffer()
+    buffer: buffer ?? await renderSampleLogo()
   })
 }

@@ -1,4 +1,4 @@
-import { MAX_RECIPIENTS_PER_REPORT } from '@sitereel/contract'
+import { HTTP_STATUS_BY_ERROR_CODE, MAX_RECIPIENTS_PER_REPORT } from '@sitereel/contract'
 import { PermanentDeliveryError } from '../../server/src/alerts/deliveryErrors.js'
 import { createPublishedReport } from '../../server/test-support/reports.js'
 import { openTab } from './app.js'
@@ -31,10 +31,10 @@ export function interceptReportCreation (page, server, handleRoute) {
   return page.route(`${server.url}/reports`, handleRoute)
 }
 
-/** Makes each upload fail at its first attempt. */
-export function refuseUploads (page, server) {
-  const json = { code: 'integrity_mismatch', message: 'sha256 differs' }
-  return interceptReportCreation(page, server, (route) => route.fulfill({ status: 422, json }))
+/** Makes each upload fail at its first attempt, with the API error `code`. */
+export function refuseUploads (page, server, code = 'integrity_mismatch') {
+  const response = { status: HTTP_STATUS_BY_ERROR_CODE[code], json: { code, message: 'the test refused the upload' } }
+  return interceptReportCreation(page, server, (route) => route.fulfill(response))
 }
 
 export function refuseNextText (server) {
