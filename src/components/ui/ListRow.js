@@ -4,9 +4,12 @@ import { Icon } from './Icon.js'
 import { PressableScale } from './PressableScale.js'
 import { Text } from './Text.js'
 
-/** `subtitle` is a string or an array of lines. `children` go under it. `isFlush` removes the side padding. */
+/**
+ * `badge` goes beside the title. `subtitle` is a string or an array of lines, and `children` go under it.
+ * `isFlush` removes the side padding.
+ */
 export function ListRow ({
-  title, subtitle, titleColor, leading, trailing, hasChevron, isFlush, style, children, ...containerProps
+  title, badge, subtitle, titleColor, leading, trailing, hasChevron, isFlush, style, children, ...containerProps
 }) {
   const Container = containerProps.onPress ? PressableScale : View
   const subtitleLines = [subtitle].flat().filter(Boolean)
@@ -14,8 +17,11 @@ export function ListRow ({
   return (
     <Container style={[styles.row, isFlush && styles.flushRow, style]} {...containerProps}>
       {leading}
-      <View style={styles.content}>
-        <Text variant='bodyStrong' color={titleColor} numberOfLines={2}>{title}</Text>
+      <View style={styles.fill}>
+        <View style={styles.titleRow}>
+          <Text variant='bodyStrong' color={titleColor} numberOfLines={2} style={styles.fill}>{title}</Text>
+          {badge}
+        </View>
         {subtitleLines.map((line) => (
           <Text key={line} variant='subhead' color='textSecondary' numberOfLines={2}>{line}</Text>
         ))}
@@ -37,5 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11
   },
   flushRow: { paddingHorizontal: spacing.xs },
-  content: { flex: 1 }
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 }
 })

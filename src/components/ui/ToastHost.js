@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { Easing, StyleSheet, View } from 'react-native'
+import { Easing, Pressable, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
@@ -15,7 +15,8 @@ const SLIDE_ANIMATION = {
 }
 const NO_ANIMATION = { type: 'timing', duration: 0 }
 
-function ToastCard ({ icon, iconColor, text1: title, text2: message, isVisible }) {
+/** A press hides the card, because it covers the buttons of the header. */
+function ToastCard ({ icon, iconColor, text1: title, text2: message, isVisible, hide }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   const sideMargins = { marginLeft: insets.left + spacing.gutter, marginRight: insets.right + spacing.gutter }
@@ -23,7 +24,7 @@ function ToastCard ({ icon, iconColor, text1: title, text2: message, isVisible }
   if (!title) return null
 
   return (
-    <View aria-hidden={!isVisible} style={[styles.card, sideMargins]}>
+    <Pressable aria-hidden={!isVisible} tabIndex={-1} onPress={() => hide()} style={[styles.card, sideMargins]}>
       {/* The card is navy in both themes, so its icon needs the dark status colors. */}
       <ThemeProvider scheme='dark'>
         <Icon name={icon} size={24} color={iconColor} />
@@ -32,7 +33,7 @@ function ToastCard ({ icon, iconColor, text1: title, text2: message, isVisible }
         <Text variant='bodyStrong' color='onBrand'>{title}</Text>
         {message && <Text variant='subhead' color='onBrandMuted'>{message}</Text>}
       </View>
-    </View>
+    </Pressable>
   )
 }
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { renderComponent } from '../../../../test-support/renderComponent.js'
 import { showErrorToast, showSuccessToast } from '../../../utils/toast.js'
@@ -19,5 +19,14 @@ test('a new toast replaces the visible one', async () => {
   await act(() => showSuccessToast('Profile saved'))
 
   expect(screen.getByText('Profile saved')).toBeOnTheScreen()
+  expect(screen.queryByText('Link copied')).not.toBeOnTheScreen()
+})
+
+test('a press hides the toast', async () => {
+  await renderComponent(null)
+  await act(() => showSuccessToast('Link copied'))
+
+  await fireEvent.press(screen.getByText('Link copied'))
+
   expect(screen.queryByText('Link copied')).not.toBeOnTheScreen()
 })

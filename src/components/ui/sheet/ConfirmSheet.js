@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { spacing } from '../../../theme/index.js'
+import { spacing, useIsShortWindow } from '../../../theme/index.js'
 import { Button } from '../Button.js'
 import { IconDisc } from '../IconDisc.js'
 import { Text } from '../Text.js'
@@ -22,6 +22,8 @@ function ConfirmButtons ({ tone, confirmLabel, cancelLabel, isLoading, isConfirm
 
 /** Asks before an action. `children` go under the message, and `footer` replaces both buttons. */
 export function ConfirmSheet ({ isOpen, onClose, icon, tone = 'danger', title, message, footer, children, ...buttonProps }) {
+  const isShortWindow = useIsShortWindow()
+
   return (
     <BottomSheet
       label={title}
@@ -30,7 +32,7 @@ export function ConfirmSheet ({ isOpen, onClose, icon, tone = 'danger', title, m
       footer={footer ?? <ConfirmButtons tone={tone} onClose={onClose} {...buttonProps} />}
     >
       <View style={styles.question}>
-        <IconDisc icon={icon} tone={tone} size={64} style={styles.disc} />
+        <IconDisc icon={icon} tone={tone} size={isShortWindow ? 48 : 64} style={styles.disc} />
         <Text role='heading' variant='title2' align='center'>{title}</Text>
         <Text color='textSecondary' align='center'>{message}</Text>
       </View>
