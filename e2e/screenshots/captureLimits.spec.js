@@ -1,13 +1,11 @@
-import { addDays } from 'date-fns'
-import { createAccount, getButton, getField, getHeading, openApp, PRIYA } from '../support/app.js'
+import { createAccount, getButton, getField, getHeading, openApp, PRIYA, setTrialDaysLeft } from '../support/app.js'
 import { expect, test } from '../support/fixtures.js'
 import { startRecording } from '../support/recordReport.js'
+import { LONGEST_JOB_NAME, MOST_RECIPIENTS } from '../support/reports.js'
 import { saveScreenshot } from '../support/screenshots.js'
 
 // The camera's scene then stands still.
 test.use({ contextOptions: { reducedMotion: 'reduce' } })
-
-const LONG_JOB_NAME = 'Flat 12, Harbourside Mansions, Wharfedale Road – water ingress above the kitchen window after the storm, return visit 12'
 
 async function openCapture (page, server, recipients = [PRIYA]) {
   await openApp(page, server, await createAccount(server, { recipients }))
@@ -18,7 +16,8 @@ function addUnusableWebcam (page, permissionState) {
   return page.addInitScript((state) => {
     navigator.mediaDevices.enumerateDevices = async () => [{ kind: 'videoinput' }]
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('the webcam is in use'))
-    navigator.permissions.query = async ({ name }) => ({ state: name === 'geolocation' && state === 'denied' ? 'granted' : state })
+    const locationState = state === 'denied' ? 'granted' : state
+    navigator.permissions.query = async ({ name }) => ({ state: name === 'geolocation' ? locationState : state })
   }, permissionState)
 }
 
@@ -36,13 +35,9 @@ for (const [permissionState, buttonName, screenshotName] of [
 }
 
 test('50 recipients with long names and a 120-character job name', async ({ page, server }) => {
-  await openCapture(page, server, Array.from({ length: 50 }, (_, index) => ({
-    name: `Alexandria Featherstonehaugh-Cholmondeley ${index + 1}`,
-    email: `alexandria.featherstonehaugh${index + 1}@property-management.example.com`,
-    isDefault: true
-  })))
+  await openCapture(page, server, MOST_RECIPIENTS)
   await expect(page.getByRole('button', { name: /^Remove / })).toHaveCount(50)
-  await getField(page, 'Job name').fill(LONG_JOB_NAME)
+  await getField(page, 'Job name').fill(LONGEST_JOB_NAME)
   await getField(page, 'Job name').blur()
   await saveScreenshot(page, 'capture-long-names')
   await getButton(page, 'Add recipient').click()
@@ -75,8 +70,9 @@ test.describe('without location access', () => {
   test.use({ permissions: [] })
 
   test('the last days of the trial', async ({ page, server }) => {
-    await page.clock.setSystemTime(addDays(new Date(), 28))
-    await openCapture(page, server)
+    const account = await createAccount(server, { recipients: [PRIYA] })
+    await setTrialDaysLeft(server, 2)
+    await openApp(page, server, account)
     await expect(page.getByText('Free trial')).toBeVisible()
     await saveScreenshot(page, 'capture-trial-ending')
   })
