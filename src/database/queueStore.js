@@ -12,11 +12,16 @@ function parseItem (row) {
   }
 }
 
-function serializeValues (fields) {
-  return Object.values(fields).map((value) => value && typeof value === 'object' ? JSON.stringify(value) : value ?? null)
+function serializeValue (value) {
+  if (value === undefined || value === null) return null
+  return typeof value === 'object' ? JSON.stringify(value) : value
 }
 
-function listPlaceholders (fields) {
+function serializeValues (fields) {
+  return Object.values(fields).map(serializeValue)
+}
+
+function listEqualities (fields) {
   return Object.keys(fields).map((column) => `${column} = ?`)
 }
 
@@ -56,7 +61,7 @@ export function createQueueStore (database, userId) {
     async updateItem (reportId, changes, expected = {}) {
       const conditions = { ...expected, userId, reportId }
       const result = await database.runAsync(
-        `UPDATE queueItems SET ${listPlaceholders(changes).join(', ')} WHERE ${listPlaceholders(conditions).join(' AND ')}`,
+        `UPDATE queueItems SET ${listEqualities(changes).join(', ')} WHERE ${listEqualities(conditions).join(' AND ')}`,
         [...serializeValues(changes), ...serializeValues(conditions)]
       )
       return result.changes > 0

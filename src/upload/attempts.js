@@ -14,11 +14,12 @@ async function getAttemptChanges (context, attempt) {
     // Another request completed the upload, such as a native task that outlived the app.
     if (error.code === 'report_immutable') return PROCESSING_CHANGES
     if (!isExpectedError(error)) context.onError(error)
-    return getFailureChanges(item, error, { isEarly, isOnline: context.isOnline(), hasAdvanced: progress.hasAdvanced })
+    const conditions = { isEarly, isOnline: context.isOnline(), hasAdvanced: progress.hasAdvanced() }
+    return getFailureChanges(item, error, conditions)
   }
 }
 
-async function runLeasedAttempt (context, reportId, { controller, ...options }) {
+async function runLeasedAttempt (context, { reportId, controller, isEarly, sentHashes }) {
   const { queueStore, leases, emitQueue } = context
   const lease = await leases.acquireLease(reportId, () => controller.abort())
   if (!lease) return
@@ -30,14 +31,13 @@ async function runLeasedAttempt (context, reportId, { controller, ...options }) 
     progress.setStoredCount(item.segmentsUploaded)
     await emitQueue()
     const signal = AbortSignal.any([context.signal, controller.signal])
-    const outcome = await getAttemptChanges(context, { ...options, item, progress, signal })
-    changes = { ...outcome, segmentsUploaded: progress.storedCount, lastAttemptAt: new Date().toISOString() }
+    const outcome = await getAttemptChanges(context, { item, progress, signal, isEarly, sentHashes })
+    changes = { ...outcome, segmentsUploaded: progress.getStoredCount(), lastAttemptAt: new Date().toISOString() }
   } finally {
     // One failed segment ends the attempt while others are still in flight.
     controller.abort()
     await lease.release(changes)
   }
-  if (changes.state === 'processing') context.publications.watchReport(reportId)
   await emitQueue()
 }
 
@@ -47,17 +47,15 @@ export function createAttempts (context) {
   return {
     /** Sends a queued report once. An early attempt is one made before the report's `nextTryAt`. */
     async runAttempt (reportId, { isEarly, sentHashes }) {
-      const controller = new AbortController()
-      const promise = runLeasedAttempt(context, reportId, { controller, isEarly, sentHashes })
-      const attempt = { reportId, controller, promise }
+      const attempt = { reportId, controller: new AbortController(), isEarly, sentHashes }
       runningAttempts.add(attempt)
-      await promise.finally(() => runningAttempts.delete(attempt))
+      await runLeasedAttempt(context, attempt).finally(() => runningAttempts.delete(attempt))
     },
 
-    async abortAttempts (reportId) {
-      const attempts = [...runningAttempts].filter((attempt) => attempt.reportId === reportId)
-      attempts.forEach(({ controller }) => controller.abort())
-      await Promise.allSettled(attempts.map(({ promise }) => promise))
+    abortAttempts (reportId) {
+      for (const attempt of runningAttempts) {
+        if (attempt.reportId === reportId) attempt.controller.abort()
+      }
     }
   }
 }

@@ -15,9 +15,12 @@ function createListEmitter (readList, onChange) {
   })
 }
 
-/** The options of the engine, plus the stores and helpers that its modules share. `signal` aborts when it stops. */
-export function createContext (options, signal) {
-  const { database, userId, onQueueChange, onRecipientsChange, onError } = options
+/**
+ * Returns `options` plus the stores and helpers that every module of the engine shares. `signal` aborts when the
+ * engine stops, and `isStarted()` is false in the background task.
+ */
+export function createContext (options) {
+  const { database, userId, signal, onQueueChange, onRecipientsChange, onError } = options
   const queueStore = createQueueStore(database, userId)
   const recipientStore = createRecipientStore(database, userId)
   const pendingTasks = new Set()
@@ -44,8 +47,6 @@ export function createContext (options, signal) {
 
   return {
     ...options,
-    signal,
-    isStarted: false,
     queueStore,
     recipientStore,
     deletionStore: createDeletionStore(database, userId),

@@ -10,13 +10,13 @@ function getVideoPath (reportId, cameraPath) {
 export async function saveFootage ({ videoFiles, onError }, reportId, cameraPath) {
   if (!cameraPath) return null
   const videoPath = getVideoPath(reportId, cameraPath)
-  const cameraSizeBytes = await videoFiles.getSize(cameraPath)
-  try {
-    if (cameraSizeBytes) await videoFiles.moveFile(cameraPath, videoPath)
-  } catch (error) {
-    // A full disk can refuse the move. The video can still be sent from where it is.
-    onError(error)
-    return { localFileUri: cameraPath, sizeBytes: cameraSizeBytes }
+  if (await videoFiles.getSize(cameraPath)) await videoFiles.moveFile(cameraPath, videoPath).catch(onError)
+
+  const unmovedSizeBytes = await videoFiles.getSize(cameraPath)
+  if (unmovedSizeBytes) {
+    // A full disk can fail the move and leave a partial copy. The video can still be sent from where it is.
+    await videoFiles.deleteFile(videoPath)
+    return { localFileUri: cameraPath, sizeBytes: unmovedSizeBytes }
   }
   const sizeBytes = await videoFiles.getSize(videoPath)
   return sizeBytes ? { localFileUri: videoPath, sizeBytes } : null

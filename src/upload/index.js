@@ -13,14 +13,15 @@ import { createServerDeletions } from './serverDeletions.js'
 /** Records, queues and sends the reports of one user. docs/uploads.md describes the options and the methods. */
 export function createUploadEngine (options) {
   const controller = new AbortController()
-  const context = createContext(options, controller.signal)
-  context.leases = createLeases(context)
-  context.recipientSync = createRecipientSync(context)
-  context.publications = createPublications(context)
-  context.serverDeletions = createServerDeletions(context)
-  context.attempts = createAttempts(context)
-  context.scheduler = createScheduler(context)
-  const { recipientSync, publications, serverDeletions, scheduler } = context
+  let isStarted = false
+  const context = createContext({ ...options, signal: controller.signal, isStarted: () => isStarted })
+  const leases = createLeases(context)
+  const recipientSync = createRecipientSync(context)
+  const publications = createPublications({ ...context, onRequeue: () => scheduler.sendDueReports() })
+  const serverDeletions = createServerDeletions({ ...context, publications })
+  const attempts = createAttempts({ ...context, leases, recipientSync })
+  const scheduler = createScheduler({ ...context, leases, attempts, publications })
+  const queueActions = createQueueActions({ ...context, attempts, scheduler, serverDeletions })
 
   async function resumeWork (isEarly) {
     recipientSync.retryChanges()
@@ -42,7 +43,7 @@ export function createUploadEngine (options) {
 
   /** Resolves once the queue and the recipients are emitted, without waiting for the network. */
   async function start () {
-    context.isStarted = true
+    isStarted = true
     await recoverRecordings(context)
     await Promise.all([context.emitQueue(), context.emitRecipients()])
     runQueue({ isEarly: true })
@@ -59,9 +60,9 @@ export function createUploadEngine (options) {
     start,
     stop,
     runQueue,
-    startRecording: (metadata) => startRecording(context, metadata),
+    startRecording: (metadata) => startRecording({ ...context, scheduler, serverDeletions }, metadata),
     listRecentJobNames: () => listRecentJobNames(context),
-    ...createQueueActions(context),
+    ...queueActions,
     saveRecipient: recipientSync.saveRecipient,
     deleteRecipient: recipientSync.deleteRecipient,
     syncRecipients: recipientSync.syncRecipients

@@ -1,20 +1,27 @@
 import { SEGMENT_SIZE_BYTES_BY_MODE } from '@sitereel/contract'
 
-/** Counts the segments of `item` that the server has stored. `hasAdvanced` is whether the count has ever risen. */
-export function createProgress ({ onProgress }, { reportId, mode, sizeBytes, segmentsUploaded }) {
-  const progress = {
-    storedCount: segmentsUploaded,
-    hasAdvanced: false,
+/** Counts, during one attempt, the segments of a queue item that the server has stored. */
+export function createProgress ({ onProgress }, { reportId, mode, sizeBytes, segmentsUploaded, lastAttemptAt }) {
+  // Before the first attempt, `segmentsUploaded` includes Live segments that the muxer has since rewritten.
+  const previousStoredCount = lastAttemptAt ? segmentsUploaded : 0
+  let storedCount = segmentsUploaded
+  let hasCountRisen = false
 
-    emitBytes (uploadedBytes) {
-      onProgress?.(reportId, { uploadedBytes: Math.min(uploadedBytes, sizeBytes), totalBytes: sizeBytes })
-    },
-
-    setStoredCount (storedCount) {
-      if (storedCount > progress.storedCount) progress.hasAdvanced = true
-      progress.storedCount = storedCount
-      progress.emitBytes(storedCount * SEGMENT_SIZE_BYTES_BY_MODE[mode])
-    }
+  function emitBytes (uploadedBytes) {
+    onProgress?.(reportId, { uploadedBytes: Math.min(uploadedBytes, sizeBytes), totalBytes: sizeBytes })
   }
-  return progress
+
+  function setStoredCount (count) {
+    if (count > storedCount) hasCountRisen = true
+    storedCount = count
+    emitBytes(count * SEGMENT_SIZE_BYTES_BY_MODE[mode])
+  }
+
+  return {
+    emitBytes,
+    setStoredCount,
+    getStoredCount: () => storedCount,
+    // An attempt that has advanced is repeated without delay, so storing the same segments again must not count.
+    hasAdvanced: () => hasCountRisen && storedCount > previousStoredCount
+  }
 }

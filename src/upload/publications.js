@@ -22,7 +22,7 @@ function waitForDelay (delayMs, signal) {
 
 /** Polls `processing` reports, and deletes the local copy of each once the server has published it. */
 export function createPublications (context) {
-  const { api, videoFiles, queueStore, signal, isOnline, onPublished, emitQueue, trackTask } = context
+  const { api, videoFiles, queueStore, signal, isOnline, onPublished, onRequeue, emitQueue, trackTask } = context
   const watchedIds = new Set()
 
   async function applyReport (item, report) {
@@ -36,7 +36,7 @@ export function createPublications (context) {
   // A server restored from a backup can lose an upload that it had accepted.
   async function requeueItem ({ reportId }) {
     await queueStore.updateItem(reportId, { state: 'queued', nextTryAt: getTimestampInMinutes(1) })
-    context.scheduler.sendDueReports()
+    onRequeue()
   }
 
   async function applyError (item, error) {

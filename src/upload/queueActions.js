@@ -1,5 +1,16 @@
+import { createSerialRunner } from './serialRunner.js'
+
 /** What the user can do with a queue item. */
 export function createQueueActions ({ videoFiles, queueStore, attempts, scheduler, serverDeletions, emitQueue }) {
+  const runnersByReportId = new Map()
+
+  /** An action can wait for the server, and must not then overwrite a later action on the same report. */
+  function runInOrder (action, reportId) {
+    if (!runnersByReportId.has(reportId)) runnersByReportId.set(reportId, createSerialRunner())
+    const runSerially = runnersByReportId.get(reportId)
+    return runSerially(() => action(reportId))
+  }
+
   async function sendReport (reportId) {
     await serverDeletions.cancelDeletion(reportId)
     const changes = { state: 'queued', isInterrupted: false, attempts: 0, lastError: null, nextTryAt: null }
@@ -18,7 +29,7 @@ export function createQueueActions ({ videoFiles, queueStore, attempts, schedule
 
     const changes = { state: 'draft', shareUrl: null, segmentsUploaded: 0, attempts: 0, lastError: null, nextTryAt: null }
     await queueStore.updateItem(reportId, changes)
-    await attempts.abortAttempts(reportId)
+    attempts.abortAttempts(reportId)
     return serverDeletions.deleteUpload(reportId)
   }
 
@@ -54,7 +65,7 @@ export function createQueueActions ({ videoFiles, queueStore, attempts, schedule
 
   async function requeueUnentitledReports () {
     for (const { reportId, state, lastError } of await queueStore.listItems()) {
-      if (state === 'failed' && lastError === 'entitlement_expired') await sendReport(reportId)
+      if (state === 'failed' && lastError === 'entitlement_expired') await runInOrder(sendReport, reportId)
     }
   }
 
@@ -62,5 +73,12 @@ export function createQueueActions ({ videoFiles, queueStore, attempts, schedule
     for (const item of await queueStore.listItems()) await deleteLocalCopy(item)
   }
 
-  return { sendReport, cancelSending, deleteDraft, dismissInterruption, requeueUnentitledReports, deleteLocalData }
+  return {
+    sendReport: (reportId) => runInOrder(sendReport, reportId),
+    cancelSending: (reportId) => runInOrder(cancelSending, reportId),
+    deleteDraft: (reportId) => runInOrder(deleteDraft, reportId),
+    dismissInterruption,
+    requeueUnentitledReports,
+    deleteLocalData
+  }
 }

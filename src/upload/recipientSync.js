@@ -21,8 +21,10 @@ export function createRecipientSync ({ api, recipientStore, signal, isOnline, em
 
   async function sendPendingChanges () {
     for (const change of await recipientStore.listPendingChanges()) {
-      await recipientStore.settleChange(change, await sendChange(change))
-      await emitRecipients()
+      const syncError = await sendChange(change)
+      await recipientStore.settleChange(change, syncError)
+      // Only a refusal changes the list, which can have 5,000 rows to read and sort.
+      if (syncError) await emitRecipients()
     }
   }
 

@@ -20,8 +20,9 @@ export async function startRecording (context, { id: reportId, mode, jobName, re
 
   async function setCameraPath (path) {
     if (!path || path === cameraPath) return
-    cameraPath = path
+    // Recovery needs the path in the row, so after a failed write the next event tries again.
     await updateRow({ localFileUri: path })
+    cameraPath = path
   }
 
   // The camera names its file only when the recording ends, and not at all if it fails.

@@ -9,7 +9,7 @@ export async function uploadSegments ({ api, uplink }, { item, video, progress, 
   async function uploadSegment (index) {
     await uplink.waitForAccess(item.reportId)
     await api.reports.uploadSegment(item.reportId, index, await video.readSegment(index), { signal })
-    progress.setStoredCount(progress.storedCount + 1)
+    progress.setStoredCount(progress.getStoredCount() + 1)
   }
 
   // On a very slow link, concurrent segments can all time out where a single one would arrive.

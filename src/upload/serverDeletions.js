@@ -47,10 +47,13 @@ export function createServerDeletions (context) {
     },
 
     /** Deletes now if it can, otherwise later. Resolves to true if the server says that it is too late. */
-    deleteUpload: (reportId) => runSerially(async () => {
+    async deleteUpload (reportId) {
+      // Stored before any wait: a native task can outlive the app and would complete the upload.
       await deletionStore.addReportId(reportId)
-      return isOnline() && Boolean(await sendDeletion(reportId).catch(rethrowUnlessRequestError))
-    }),
+      if (!isOnline()) return false
+      const isAlreadySent = await runSerially(() => sendDeletion(reportId)).catch(rethrowUnlessRequestError)
+      return isAlreadySent ?? false
+    },
 
     /** Also waits for a deletion in flight, which would otherwise hit the report's next upload. */
     cancelDeletion: (reportId) => runSerially(() => deletionStore.removeReportId(reportId))

@@ -10,7 +10,7 @@ async function transferHighQuality (context, attempt) {
   if (report.state !== 'uploading') return
 
   // iOS defers a native task that the background task creates, so an engine that is not started sends segments.
-  const canUploadFile = report.storedSegmentCount === 0 && context.isStarted
+  const canUploadFile = report.storedSegmentCount === 0 && context.isStarted()
   if (canUploadFile && await uploadFile(context, attempt)) return
   await completeUpload(context, attempt, digest)
 }
@@ -23,7 +23,7 @@ async function uploadLiveRemainder (context, attempt) {
     const { segmentHashes } = await getDigest(context, attempt)
     const isRewritten = (index) => sentHashes.has(index) && sentHashes.get(index) !== segmentHashes[index]
     const rewrittenIndexes = video.segmentIndexes.filter(isRewritten)
-    progress.setStoredCount(progress.storedCount - rewrittenIndexes.length)
+    progress.setStoredCount(progress.getStoredCount() - rewrittenIndexes.length)
     await uploadSegments(context, attempt, rewrittenIndexes)
   }
 

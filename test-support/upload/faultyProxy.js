@@ -2,7 +2,7 @@ import { request as sendRequest } from 'node:http'
 import { startLoopbackServer } from '../loopbackServer.js'
 
 /**
- * Starts an HTTP proxy to `targetUrl`. `getFault(request)` decides the fate of each request: 'disconnect' (half of
+ * Starts an HTTP proxy to `targetUrl`. `getFault(request)` returns the fault of each request: 'disconnect' (half of
  * the body arrives), 'lostResponse', 'serverError', or anything else to pass it on.
  */
 export function startFaultyProxy (targetUrl, getFault) {

@@ -63,3 +63,8 @@ export function assertPublishedVideo (server, { id, video }) {
   assert.equal(server.getReport(id).state, 'published')
   assert.ok(server.getVideo(id).equals(video), `the video of report ${id} differs from the camera's file`)
 }
+
+/** Asserts that `actual` has every field value of `expected`. */
+export function assertFields (actual, expected) {
+  assert.deepEqual(actual, { ...actual, ...expected })
+}

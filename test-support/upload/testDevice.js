@@ -30,6 +30,7 @@ export async function createDevice ({ baseUrl, account }) {
   const device = {
     directory,
     account,
+    database,
     videoFiles: createNodeVideoFiles(directory),
     isOnline: true,
     isForeground: true,

@@ -38,13 +38,13 @@ test('an error code from a newer server keeps its status', async (t) => {
 })
 
 const TRANSPORT_CASES = [
-  ['a dropped connection', faults.dropRequest(), 'network_error'],
-  ["a proxy's error page", faults.respondAsProxy(502), 'unexpected_response'],
-  ["a captive portal's page", faults.respondAsCaptivePortal(), 'unexpected_response'],
-  ["a captive portal's JSON", respondWithJson(200, { login: 'required' }), 'unexpected_response']
+  { name: 'a dropped connection', fault: faults.dropRequest(), code: 'network_error' },
+  { name: "a proxy's error page", fault: faults.respondAsProxy(502), code: 'unexpected_response' },
+  { name: "a captive portal's page", fault: faults.respondAsCaptivePortal(), code: 'unexpected_response' },
+  { name: "a captive portal's JSON", fault: respondWithJson(200, { login: 'required' }), code: 'unexpected_response' }
 ]
 
-for (const [name, fault, code] of TRANSPORT_CASES) {
+for (const { name, fault, code } of TRANSPORT_CASES) {
   test(`${name} is ${code}, and the server counts as unreachable`, async (t) => {
     const { server, api, reachabilities } = await setUpApi(t)
     server.addFault('GET /me', fault)

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
 import {
-  assertPublishedVideo, COMPLETE_ROUTE, CREATE_ROUTE, MINUTE_MS, SEGMENT_ROUTE, setUpEngine, setUpHangingUpload,
-  waitForCalls
+  assertFields, assertPublishedVideo, COMPLETE_ROUTE, CREATE_ROUTE, MINUTE_MS, SEGMENT_ROUTE, setUpEngine,
+  setUpHangingUpload, waitForCalls
 } from '../../../test-support/upload/setUpEngine.js'
 import { queueReport, recordReport } from '../../../test-support/upload/testRecording.js'
+import { createDeferred } from '../../utils/deferred.js'
+import { LEASE_RENEWAL_INTERVAL_MS } from '../leases.js'
 
 test('the background task sends a queued report and waits for its publication', async (t) => {
   const { server, device } = await setUpEngine(t)
@@ -29,7 +31,7 @@ test('the background task ends at its deadline, without counting the attempt', a
   clock.tick(MINUTE_MS)
   await backgroundTask
 
-  assert.deepEqual([device.getItem(id).state, device.getItem(id).attempts], ['queued', 0])
+  assertFields(device.getItem(id), { state: 'queued', attempts: 0 })
 })
 
 test('the background task leaves alone a report that the app is sending', async (t) => {
@@ -39,6 +41,39 @@ test('the background task leaves alone a report that the app is sending', async 
   await device.runBackgroundTask()
 
   assert.equal(server.listCalls(CREATE_ROUTE).length, 1)
+})
+
+test('the background task takes over the native upload of a suspended app', async (t) => {
+  const { clock, server, device, report } = await setUpHangingUpload(t)
+  device.isForeground = false
+  clock.setSystemTime(Date.now() + 15 * MINUTE_MS)
+  await device.runBackgroundTask()
+
+  clock.tick(LEASE_RENEWAL_INTERVAL_MS)
+  await device.engine.runQueue()
+
+  assertPublishedVideo(server, report)
+  assert.deepEqual(device.items, [])
+})
+
+test('the app polls a report that the background task left processing', async (t) => {
+  const { clock, server, device } = await setUpEngine(t)
+  const { id } = await queueReport(device)
+  const completion = createDeferred()
+  server.addFault(COMPLETE_ROUTE, faults.holdRequest(completion.promise))
+  server.pausePublishing()
+  const backgroundEngine = device.createEngine()
+  const backgroundUpload = backgroundEngine.runQueue()
+  await waitForCalls(server, COMPLETE_ROUTE)
+  await device.engine.runQueue()
+  completion.resolve()
+  await backgroundUpload
+  await backgroundEngine.stop()
+
+  server.resumePublishing()
+  clock.tick(LEASE_RENEWAL_INTERVAL_MS)
+
+  assert.equal((await device.waitUntilPublished(id)).state, 'published')
 })
 
 test('an upload of a killed app resumes once its lease has expired', async (t) => {

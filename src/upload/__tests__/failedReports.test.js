@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
-import { assertPublishedVideo, CREATE_ROUTE, setUpEngine } from '../../../test-support/upload/setUpEngine.js'
+import {
+  assertFields, assertPublishedVideo, CREATE_ROUTE, setUpEngine
+} from '../../../test-support/upload/setUpEngine.js'
 import { recordReport } from '../../../test-support/upload/testRecording.js'
 
 async function recordFailedReport ({ server, device }, code) {
@@ -42,7 +44,7 @@ test('Retry starts the count of attempts again', async (t) => {
 
   await device.engine.sendReport(id)
 
-  assert.deepEqual([device.getItem(id).state, device.getItem(id).attempts], ['queued', 0])
+  assertFields(device.getItem(id), { state: 'queued', attempts: 0 })
 })
 
 test('a purchase requeues only the reports that were refused with 402', async (t) => {

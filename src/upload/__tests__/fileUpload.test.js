@@ -18,7 +18,7 @@ async function setUpNativeTask (testContext) {
   return { ...setup, report, task: await waitUntil(() => task) }
 }
 
-test('a task that stalls in the foreground gives way to segments', async (t) => {
+test('a task that stalls in the foreground falls back to segments', async (t) => {
   const { clock, server, device, report } = await setUpNativeTask(t)
 
   clock.tick(30_000)
@@ -27,7 +27,7 @@ test('a task that stalls in the foreground gives way to segments', async (t) => 
   assertPublishedVideo(server, report)
 })
 
-test('a task that restarts in the foreground gives way to segments', async (t) => {
+test('a task that restarts in the foreground falls back to segments', async (t) => {
   const { server, device, report, task } = await setUpNativeTask(t)
 
   task.onProgress(2_000_000)
@@ -37,7 +37,7 @@ test('a task that restarts in the foreground gives way to segments', async (t) =
   assertPublishedVideo(server, report)
 })
 
-test('a task gives way to segments when a Live recording starts', async (t) => {
+test('a task falls back to segments when a Live recording starts', async (t) => {
   const { server, device, report } = await setUpNativeTask(t)
 
   await startRecording(device, { mode: 'live' })

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { MUXER_BEHAVIORS } from '../../../test-support/muxers.js'
 import {
-  assertPublishedVideo, COMPLETE_ROUTE, listSegmentIndexes, SEGMENT_ROUTE, setUpEngine, waitForCalls
+  assertFields, assertPublishedVideo, COMPLETE_ROUTE, listSegmentIndexes, SEGMENT_ROUTE, setUpEngine, waitForCalls
 } from '../../../test-support/upload/setUpEngine.js'
 import { startRecording } from '../../../test-support/upload/testRecording.js'
 import { waitUntil } from '../../../test-support/waitUntil.js'
@@ -107,5 +107,5 @@ test('a location found after Stop is not added', async (t) => {
   device.isOnline = true
   await device.engine.runQueue()
 
-  assert.deepEqual([server.getReport(recording.id).state, server.getReport(recording.id).lat], ['published', null])
+  assertFields(server.getReport(recording.id), { state: 'published', lat: null })
 })

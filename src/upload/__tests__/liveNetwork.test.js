@@ -2,7 +2,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
 import {
-  assertPublishedVideo, COMPLETE_ROUTE, CREATE_ROUTE, listSegmentIndexes, SEGMENT_ROUTE, setUpEngine, waitForCalls
+  assertFields, assertPublishedVideo, COMPLETE_ROUTE, CREATE_ROUTE, listSegmentIndexes, SEGMENT_ROUTE, setUpEngine,
+  waitForCalls
 } from '../../../test-support/upload/setUpEngine.js'
 import { queueReport, recordReport, startRecording } from '../../../test-support/upload/testRecording.js'
 import { waitUntil } from '../../../test-support/waitUntil.js'
@@ -53,7 +54,23 @@ test('failures during the recording are not counted as attempts', async (t) => {
 
   const { item } = await recording.stop()
 
-  assert.deepEqual([item.state, item.attempts], ['queued', 0])
+  assertFields(item, { state: 'queued', attempts: 0 })
+})
+
+test('replacing segments that the muxer rewrote counts as progress', async (t) => {
+  const { server, device } = await setUpEngine(t)
+  const recording = await startRecording(device, { mode: 'live', behavior: 'completeShift' })
+  await recording.advance(21)
+  await waitForCalls(server, SEGMENT_ROUTE, 20)
+  device.isOnline = false
+  await recording.stop()
+  server.addFault(SEGMENT_ROUTE, faults.respondAsProxy(502), { when: ({ params }) => params.index === '8', times: 1 })
+  server.pausePublishing()
+
+  device.isOnline = true
+  await device.engine.runQueue()
+
+  assertFields(device.getItem(recording.id), { state: 'processing', attempts: 0 })
 })
 
 test('Stop does not wait for a segment that hangs', async (t) => {

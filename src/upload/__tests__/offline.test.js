@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
 import { createNodeVideoFiles } from '../../../test-support/upload/nodeVideoFiles.js'
 import {
-  assertPublishedVideo, CREATE_ROUTE, MINUTE_MS, setUpEngine, waitForCalls
+  assertFields, assertPublishedVideo, CREATE_ROUTE, MINUTE_MS, setUpEngine, waitForCalls
 } from '../../../test-support/upload/setUpEngine.js'
 import { queueReport, recordReport } from '../../../test-support/upload/testRecording.js'
 
@@ -17,7 +17,7 @@ test('no attempt is made or counted while the phone is offline', async (t) => {
   await device.engine.runQueue({ isEarly: true })
 
   assert.deepEqual(server.calls, [])
-  assert.deepEqual([device.getItem(id).state, device.getItem(id).attempts], ['queued', 0])
+  assertFields(device.getItem(id), { state: 'queued', attempts: 0 })
 })
 
 test('an attempt that fails because the phone went offline is not counted', async (t) => {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { CREATE_ROUTE, setUpEngine } from '../../../test-support/upload/setUpEngine.js'
-import { queueReport, recordReport } from '../../../test-support/upload/testRecording.js'
+import {
+  assertFields, assertPublishedVideo, CREATE_ROUTE, setUpEngine, setUpHangingUpload
+} from '../../../test-support/upload/setUpEngine.js'
+import { queueReport, recordReport, startRecording } from '../../../test-support/upload/testRecording.js'
 
 async function setUpUnauthorizedReport (testContext) {
   const setup = await setUpEngine(testContext)
@@ -21,7 +23,7 @@ async function switchAccount (device, account) {
 test('a 401 leaves the report queued and is not counted', async (t) => {
   const { device, id } = await setUpUnauthorizedReport(t)
 
-  assert.deepEqual([device.getItem(id).state, device.getItem(id).attempts], ['queued', 0])
+  assertFields(device.getItem(id), { state: 'queued', attempts: 0 })
 })
 
 test("the next user neither sees nor sends another user's report", async (t) => {
@@ -41,6 +43,27 @@ test('a report publishes as its owner once they sign in again', async (t) => {
   await device.waitUntilPublished(id)
 
   assert.deepEqual(server.listReports(userId).map((report) => report.id), [id])
+})
+
+test('signing out during an attempt leaves the report queued and is not counted', async (t) => {
+  const { device, report } = await setUpHangingUpload(t)
+
+  await device.engine.stop()
+
+  assertFields(device.getItem(report.id), { state: 'queued', attempts: 0 })
+})
+
+test('a recording that ends after a sign-out publishes at the next sign-in', async (t) => {
+  const { server, device } = await setUpEngine(t)
+  const recording = await startRecording(device, { mode: 'live' })
+  await recording.advance(4)
+  await device.engine.stop()
+  const report = await recording.stop()
+
+  await device.openApp()
+  await device.waitUntilPublished(report.id)
+
+  assertPublishedVideo(server, report)
 })
 
 test("deleteLocalData removes the user's videos and no others", async (t) => {

@@ -30,7 +30,7 @@ test('the video is deleted once the report is published', async (t) => {
   assert.ok(!device.hasFile(report.item.localFileUri))
 })
 
-test('a processing report does not hold up the next one', async (t) => {
+test('a processing report does not block the next one', async (t) => {
   const { server, device } = await setUpProcessingReport(t)
 
   const next = await recordReport(device)

@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
-import { assertPublishedVideo, setUpHangingUpload, waitForCalls } from '../../../test-support/upload/setUpEngine.js'
+import {
+  assertFields, assertPublishedVideo, setUpEngine, setUpHangingUpload, waitForCalls
+} from '../../../test-support/upload/setUpEngine.js'
+import { recordReport } from '../../../test-support/upload/testRecording.js'
 import { waitUntil } from '../../../test-support/waitUntil.js'
+
+const DELETE_ROUTE = 'DELETE /reports/:id'
 
 test('cancelSending keeps a draft and deletes the upload on the server', async (t) => {
   const { server, device, report } = await setUpHangingUpload(t)
@@ -10,7 +16,7 @@ test('cancelSending keeps a draft and deletes the upload on the server', async (
   const result = await device.engine.cancelSending(report.id)
 
   assert.deepEqual(result, { isAlreadySent: false })
-  assert.deepEqual([device.getItem(report.id).state, device.getItem(report.id).shareUrl], ['draft', null])
+  assertFields(device.getItem(report.id), { state: 'draft', shareUrl: null })
   assert.equal(server.getReport(report.id), undefined)
 })
 
@@ -53,7 +59,7 @@ test('a deletion made offline reaches the server after a restart', async (t) => 
 
   device.isOnline = true
   await device.restartApp()
-  await waitForCalls(server, 'DELETE /reports/:id')
+  await waitForCalls(server, DELETE_ROUTE)
 
   assert.equal(server.getReport(report.id), undefined)
 })
@@ -61,7 +67,7 @@ test('a deletion made offline reaches the server after a restart', async (t) => 
 test('a deletion that turns out to be too late is reported', async (t) => {
   const { server, device, report } = await setUpHangingUpload(t)
   server.updateReport(report.id, { state: 'published' })
-  server.addFault('DELETE /reports/:id', faults.respondAsCaptivePortal(), { times: 1 })
+  server.addFault(DELETE_ROUTE, faults.respondAsCaptivePortal(), { times: 1 })
   await device.engine.deleteDraft(report.id)
 
   await device.engine.runQueue()
@@ -80,5 +86,40 @@ test('sending again withdraws a deletion that is still pending', async (t) => {
   await device.engine.runQueue()
   await device.waitUntilPublished(report.id)
 
-  assert.deepEqual(server.listCalls('DELETE /reports/:id'), [])
+  assert.deepEqual(server.listCalls(DELETE_ROUTE), [])
+})
+
+test('cancelSending right after sendReport leaves a draft', async (t) => {
+  const { device, report } = await setUpHangingUpload(t)
+  await device.engine.cancelSending(report.id)
+
+  await Promise.all([device.engine.sendReport(report.id), device.engine.cancelSending(report.id)])
+  await device.engine.runQueue()
+
+  assert.equal(device.getItem(report.id).state, 'draft')
+})
+
+test('cancelSending does not wait for a recipient request that hangs', { timeout: 20_000 }, async (t) => {
+  const { server, device } = await setUpEngine(t)
+  server.addFault('PUT /recipients/:id', faults.holdRequest())
+  await device.engine.saveRecipient({ id: randomUUID(), name: 'Dan', email: 'dan@example.com' })
+  const { id } = await recordReport(device)
+  await device.waitForItem(id, { state: 'uploading' })
+
+  await device.engine.cancelSending(id)
+
+  assert.equal(device.getItem(id).state, 'draft')
+})
+
+test('a deletion that waits for another one survives a killed app', async (t) => {
+  const { server, device, report } = await setUpHangingUpload(t)
+  const otherReport = await recordReport(device)
+  server.addFault(DELETE_ROUTE, faults.holdRequest(), { times: 1 })
+  const cancellations = Promise.allSettled([otherReport, report].map(({ id }) => device.engine.cancelSending(id)))
+  await waitForCalls(server, DELETE_ROUTE)
+  await Promise.all([device.killApp(), cancellations])
+
+  await device.runBackgroundTask()
+
+  assert.equal(server.getReport(report.id), undefined)
 })

@@ -29,7 +29,7 @@ after(async () => {
 })
 
 /** Runs `runScenario` with a phone whose requests meet the faults that `getFault(request, device)` returns. */
-async function withDevice (getFault, runScenario) {
+async function runWithDevice (getFault, runScenario) {
   const proxy = await startFaultyProxy(server.url, (request) => getFault(request, device))
   const device = await createDevice({ baseUrl: proxy.url, account })
   try {
@@ -76,15 +76,19 @@ function skipRetryDelay ({ items }) {
   clock.tick(MINUTE_MS)
 }
 
-const toFaultList = (runs) => runs.flatMap(([fault, count]) => Array(count).fill(fault))
-const faultListArbitrary = fc.array(
-  fc.oneof(
-    { weight: 6, arbitrary: fc.tuple(fc.constant('none'), fc.integer({ min: 1, max: 4 })) },
-    { weight: 8, arbitrary: fc.tuple(fc.constantFrom('disconnect', 'lostResponse', 'serverError', 'restart'), fc.constant(1)) },
-    { weight: 1, arbitrary: fc.tuple(fc.constant('serverError'), fc.integer({ min: 2, max: 12 })) }
-  ),
-  { minLength: 8, maxLength: 30, size: 'max' }
-).map(toFaultList)
+/** An arbitrary for `minLength` to `maxLength` consecutive requests, each with one of `faultNames`. */
+function createFaultRun (faultNames, { minLength, maxLength }) {
+  return fc.array(fc.constantFrom(...faultNames), { minLength, maxLength, size: 'max' })
+}
+
+const SINGLE_FAULTS = ['disconnect', 'lostResponse', 'serverError', 'restart']
+const faultRunArbitrary = fc.oneof(
+  { weight: 6, arbitrary: createFaultRun(['none'], { minLength: 1, maxLength: 4 }) },
+  { weight: 8, arbitrary: createFaultRun(SINGLE_FAULTS, { minLength: 1, maxLength: 1 }) },
+  { weight: 1, arbitrary: createFaultRun(['serverError'], { minLength: 2, maxLength: 12 }) }
+)
+const faultListArbitrary = fc.array(faultRunArbitrary, { minLength: 8, maxLength: 30, size: 'max' })
+  .map((faultRuns) => faultRuns.flat())
 const recordingListArbitrary = fc.array(
   fc.record({ mode: fc.constantFrom('live', 'hq'), behavior: fc.constantFrom(...MUXER_BEHAVIORS) }),
   { minLength: 1, maxLength: 2 }
@@ -105,7 +109,7 @@ async function checkScenario (recordings, faultList) {
     return fault
   }
 
-  await withDevice(getFault, async (device) => {
+  await runWithDevice(getFault, async (device) => {
     const reports = []
     // One round trip to the server per recorded second lets a Live upload keep up in part.
     for (const options of recordings) reports.push(await recordVideo(device, options, () => server.client.get('/health')))
@@ -138,7 +142,7 @@ test('through any faults and restarts, a report is published once or fails with 
 test('after a lost response to complete, the app and the background task together publish one report', async () => {
   const getFault = ({ url }) => url.endsWith('/complete') ? 'lostResponse' : 'none'
 
-  await withDevice(getFault, async (device) => {
+  await runWithDevice(getFault, async (device) => {
     const report = await recordVideo(device, { mode: 'live' })
     device.isOnline = false
     await waitUntil(() => device.getItem(report.id).lastAttemptAt)

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { createMuxer } from '../../../test-support/muxers.js'
-import { assertPublishedVideo, setUpEngine } from '../../../test-support/upload/setUpEngine.js'
+import { assertFields, assertPublishedVideo, setUpEngine } from '../../../test-support/upload/setUpEngine.js'
 import { startRecording } from '../../../test-support/upload/testRecording.js'
 
 test('a recording cut off by a killed app becomes an interrupted draft', async (t) => {
@@ -12,8 +12,7 @@ test('a recording cut off by a killed app becomes an interrupted draft', async (
 
   await device.restartApp()
 
-  const { state, isInterrupted, jobName, durationS } = device.getItem(recording.id)
-  assert.deepEqual([state, isInterrupted, jobName, durationS], ['draft', true, 'Roof', 12])
+  assertFields(device.getItem(recording.id), { state: 'draft', isInterrupted: true, jobName: 'Roof', durationS: 12 })
 })
 
 test('a recovered draft publishes the footage that the camera had written', async (t) => {
@@ -59,7 +58,7 @@ test('dismissing an interruption keeps a draft that has footage', async (t) => {
 
   await device.engine.dismissInterruption(id)
 
-  assert.deepEqual([device.getItem(id).state, device.getItem(id).isInterrupted], ['draft', false])
+  assertFields(device.getItem(id), { state: 'draft', isInterrupted: false })
 })
 
 test('dismissing an interruption removes a draft without footage', async (t) => {

@@ -2,14 +2,15 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
 import {
-  assertPublishedVideo, CREATE_ROUTE, FILE_ROUTE, listSegmentIndexes, MINUTE_MS, SEGMENT_ROUTE, setUpEngine,
-  waitForCalls
+  assertFields, assertPublishedVideo, COMPLETE_ROUTE, CREATE_ROUTE, FILE_ROUTE, listSegmentIndexes, MINUTE_MS,
+  SEGMENT_ROUTE, setUpEngine, waitForCalls
 } from '../../../test-support/upload/setUpEngine.js'
 import { recordReport } from '../../../test-support/upload/testRecording.js'
 import { waitUntil } from '../../../test-support/waitUntil.js'
 
 const MIB = 1024 ** 2
 const isSegment3 = ({ params }) => params.index === '3'
+const damageBody = ({ call, response, handle }) => response.end(handle({ ...call, body: call.body.reverse() }))
 
 /** Sets up an engine whose whole-file upload breaks at once, so that it sends segments. */
 async function setUpSegmentUpload (testContext) {
@@ -50,7 +51,7 @@ test('an attempt that stored new segments continues at once and is not counted',
   const { id } = await recordReport(device)
   await device.engine.runQueue()
 
-  assert.deepEqual([device.getItem(id).state, device.getItem(id).attempts], ['processing', 0])
+  assertFields(device.getItem(id), { state: 'processing', attempts: 0 })
 })
 
 test('a segment that always fails ends in a counted attempt', async (t) => {
@@ -60,17 +61,28 @@ test('a segment that always fails ends in a counted attempt', async (t) => {
   const { id } = await recordReport(device)
   await device.engine.runQueue()
 
-  assert.deepEqual([device.getItem(id).state, device.getItem(id).attempts], ['queued', 1])
+  assertFields(device.getItem(id), { state: 'queued', attempts: 1 })
 })
 
 test('a segment that is damaged every time fails the report with integrity_mismatch', async (t) => {
   const { server, device } = await setUpSegmentUpload(t)
-  const damageBody = ({ call, response, handle }) => response.end(handle({ ...call, body: call.body.reverse() }))
   server.addFault(SEGMENT_ROUTE, damageBody, { when: isSegment3 })
 
   const { id } = await recordReport(device)
 
   assert.equal((await device.waitForItem(id, { state: 'failed' })).lastError, 'integrity_mismatch')
+})
+
+test('sending a damaged segment again does not count as progress', async (t) => {
+  const { server, device } = await setUpSegmentUpload(t)
+  const followsSegment = () => server.calls.at(-2).route === SEGMENT_ROUTE
+  server.addFault(SEGMENT_ROUTE, damageBody, { when: isSegment3 })
+  server.addFault(COMPLETE_ROUTE, faults.respondAsProxy(502), { when: followsSegment })
+
+  const { id } = await recordReport(device)
+  await device.waitForItem(id, { state: 'queued', attempts: 1 })
+
+  assert.equal(server.listCalls(CREATE_ROUTE).length, 2)
 })
 
 test('a lost response to the file upload sends nothing twice', async (t) => {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
-import { CREATE_ROUTE, FILE_ROUTE, MINUTE_MS, setUpEngine } from '../../../test-support/upload/setUpEngine.js'
+import {
+  assertFields, CREATE_ROUTE, FILE_ROUTE, MINUTE_MS, setUpEngine
+} from '../../../test-support/upload/setUpEngine.js'
 import { recordReport } from '../../../test-support/upload/testRecording.js'
 
 function getRetryDelayMinutes ({ lastAttemptAt, nextTryAt }) {
@@ -28,7 +30,7 @@ for (const [name, fault] of Object.entries(COUNTED_FAULTS)) {
   test(`${name} counts as an attempt and keeps the report queued`, async (t) => {
     const { item } = await setUpFailedAttempt(t, fault)
 
-    assert.deepEqual([item.state, item.attempts], ['queued', 1])
+    assertFields(item, { state: 'queued', attempts: 1 })
   })
 }
 
@@ -36,7 +38,7 @@ for (const code of ['validation_failed', 'entitlement_expired', 'integrity_misma
   test(`${code} fails the report at once and keeps its video`, async (t) => {
     const { device, item } = await setUpFailedAttempt(t, faults.respondWithError(code))
 
-    assert.deepEqual([item.state, item.lastError], ['failed', code])
+    assertFields(item, { state: 'failed', lastError: code })
     assert.ok(device.hasFile(item.localFileUri))
   })
 }
@@ -64,13 +66,22 @@ test('a report is not retried before its nextTryAt', async (t) => {
   assert.equal(server.listCalls(CREATE_ROUTE).length, 1)
 })
 
+test('a retry is not postponed when the clock is set back by a day', async (t) => {
+  const { clock, server, device } = await setUpFailedAttempt(t, faults.dropRequest())
+
+  clock.setSystemTime(Date.now() - 24 * 60 * MINUTE_MS)
+  await device.engine.runQueue()
+
+  assert.equal(server.listCalls(CREATE_ROUTE).length, 2)
+})
+
 test('a failed early attempt is not counted and leaves nextTryAt', async (t) => {
   const { server, device, id, item } = await setUpFailedAttempt(t, faults.dropRequest())
 
   await device.engine.runQueue({ isEarly: true })
 
   assert.equal(server.listCalls(CREATE_ROUTE).length, 2)
-  assert.deepEqual([device.getItem(id).attempts, device.getItem(id).nextTryAt], [1, item.nextTryAt])
+  assertFields(device.getItem(id), { attempts: 1, nextTryAt: item.nextTryAt })
 })
 
 test('a failed report is not sent again when the app opens', async (t) => {
@@ -86,7 +97,7 @@ test('a Wi-Fi login page that answers six times only delays the report', async (
   while (server.listCalls(CREATE_ROUTE).length < 6) {
     clock.tick(MINUTE_MS)
     await device.engine.runQueue()
-    assert.deepEqual([device.getItem(id).state, device.getItem(id).attempts], ['queued', 0])
+    assertFields(device.getItem(id), { state: 'queued', attempts: 0 })
   }
 
   server.clearFaults()

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto'
 import { test } from 'node:test'
 import { faults } from '../../../test-support/fakeServer/index.js'
 import {
-  assertPublishedVideo, CREATE_ROUTE, FILE_ROUTE, setUpEngine, waitForCalls
+  assertFields, assertPublishedVideo, CREATE_ROUTE, FILE_ROUTE, setUpEngine, waitForCalls
 } from '../../../test-support/upload/setUpEngine.js'
 import { queueReport, recordReport, startRecording } from '../../../test-support/upload/testRecording.js'
 
@@ -47,7 +47,7 @@ test('a report carries the details of its recording', async (t) => {
   await recording.stop()
   const report = await device.waitUntilPublished(recording.id)
 
-  assert.deepEqual(report, { ...report, ...metadata, ...location, durationS: 3 })
+  assertFields(report, { ...metadata, ...location, durationS: 3 })
 })
 
 test('a time zone that the server does not know is sent as UTC', async (t) => {
@@ -91,14 +91,16 @@ test('reports are sent oldest first', async (t) => {
 
 test('a lost file and a hanging upload do not keep a third report from publishing', async (t) => {
   const { clock, server, device } = await setUpEngine(t)
-  const [lost, hanging, sound] = [await queueReport(device), await queueReport(device), await queueReport(device)]
+  const lost = await queueReport(device)
+  const hanging = await queueReport(device)
+  const intact = await queueReport(device)
   await device.videoFiles.deleteFile(lost.item.localFileUri)
   server.addFault(CREATE_ROUTE, faults.holdRequest(), { when: ({ body }) => body.id === hanging.id })
 
   device.engine.runQueue()
   await waitForCalls(server, CREATE_ROUTE)
   clock.tick(30_000)
-  await device.waitUntilPublished(sound.id)
+  await device.waitUntilPublished(intact.id)
 
   assert.deepEqual(device.items.map(({ state, lastError }) => ({ state, lastError })), [
     { state: 'failed', lastError: 'file_missing' },
