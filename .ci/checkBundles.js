@@ -23,5 +23,5 @@ for (const platform of ['ios', 'android']) {
   const sourcePaths = listSourcePaths(platform)
   assert.ok(sourcePaths.includes('/src/App.js'), `the ${platform} source map does not list /src/App.js`)
   assert.deepEqual(sourcePaths.filter((sourcePath) => UNSHIPPED_PATH_PATTERN.test(sourcePath)), [])
-  console.log(`${platform}: ${sourcePaths.length} source files, none from dev/`)
+  console.log(`${platform}: ${sourcePaths.length} source files, none from dev/, test-support/ or server/`)
 }

@@ -57,8 +57,8 @@ function createLoginMiddleware (provider, domains) {
 }
 
 /** Starts an OpenID provider that signs in any address. `providerConfig` is an item of `config.oidcProviders`. */
-export async function startOidcProvider ({ redirectUri, domains, port = 0, host = '127.0.0.1', publicHost = host }) {
-  const httpServer = createServer().listen(port, host)
+export async function startOidcProvider ({ redirectUri, domains, host = '127.0.0.1', publicHost = host }) {
+  const httpServer = createServer().listen(0, host)
   await once(httpServer, 'listening')
 
   const issuer = `http://${publicHost}:${httpServer.address().port}`
