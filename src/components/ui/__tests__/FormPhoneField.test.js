@@ -50,6 +50,16 @@ test.each(['+91', '7700 9007'])('incomplete number %s shows a validation error',
   expect(await screen.findByText('This number is too short.')).toBeOnTheScreen()
 })
 
+test.each(['07400 12345O', '074O0 123456'])('%s, with a letter for a zero, shows a validation error', async (text) => {
+  await renderComponent(<PhoneForm />)
+
+  await userEvent.type(screen.getByLabelText('Phone'), text)
+  await pressButton('Save')
+
+  expect(await screen.findByRole('alert')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue(text)
+})
+
 test('a typed calling code moves to the country button on blur', async () => {
   await renderComponent(<PhoneForm />)
 

@@ -7,7 +7,8 @@ import { CountryButton } from './CountryButton.js'
 import { formatEntry, getInternationalText } from './phoneEntry.js'
 
 // Number formats differ by country, so the mask only filters characters and the parser does the rest.
-const PHONE_MASK = Array(32).fill(/[\p{Nd}+() .-]/u)
+// Letters pass, so that an 'O' typed for '0' stays visible and fails validation.
+const PHONE_MASK = Array(32).fill(/[\p{Nd}A-Za-z+() .-]/u)
 
 /** The form value is international text, or ''. Text that the form sets in national form is converted. */
 export function FormPhoneField ({ control, name, rules, ...fieldProps }) {
