@@ -1,4 +1,3 @@
-import { maybeCompleteAuthSession } from 'expo-web-browser'
 import { enableScreens } from 'react-native-screens'
 import { registerApp } from '../../src/registerApp.js'
 import { backgroundTask } from './backgroundTask.js'
@@ -24,9 +23,6 @@ const standIns = {
 }
 
 export function registerPreview (billing) {
-  // The sign-on popup only hands its URL to the window that opened it.
-  if (maybeCompleteAuthSession().type === 'success') return
-
   // Hides the inactive tabs, as on a phone.
   enableScreens()
   // A browser test sets the global, since each test has a server of its own.
