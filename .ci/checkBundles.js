@@ -10,7 +10,8 @@ const UNSHIPPED_PATH_PATTERN = /^\/(dev|test-support|server)\//
 function listSourcePaths (platform) {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform)
   const sourceMapName = readdirSync(directory).find((name) => name.endsWith('.map'))
-  return JSON.parse(readFileSync(path.join(directory, sourceMapName))).sources
+  const { sections } = JSON.parse(readFileSync(path.join(directory, sourceMapName)))
+  return sections.flatMap(({ map }) => map.sources)
 }
 
 // Without --no-bytecode the export needs the Hermes compiler, which has no build for Linux on Arm.
