@@ -45,7 +45,7 @@ export async function uploadFile ({ api, videoFiles, uplink, isForeground }, att
     return report.state !== 'uploading'
   } catch (error) {
     attempt.signal.throwIfAborted()
-    if (signal.aborted || error instanceof TransportError) return false
+    if (signal.aborted || error instanceof TransportError || error.statusCode >= 500) return false
     throw error
   } finally {
     stallDetector.stop()

@@ -30,6 +30,19 @@ test('a broken file upload continues with the segments that the server lacks', a
   assertPublishedVideo(server, report)
 })
 
+test('a file upload that ends in a 503 continues at once with the segments that the server lacks', async (t) => {
+  const { server, device } = await setUpEngine(t)
+  server.addFault(FILE_ROUTE, ({ call, response, handle }) => {
+    handle({ ...call, body: call.body.subarray(0, 3 * MIB) })
+    faults.respondWithError('service_unavailable')({ response })
+  })
+
+  const { id } = await recordReport(device)
+  await device.engine.runQueue()
+
+  assert.deepEqual(listSegmentIndexes(server, id).sort(), [3, 4])
+})
+
 test('a connection that hangs during segment 3 times out, and only that segment is sent again', async (t) => {
   const { clock, server, device } = await setUpSegmentUpload(t)
   server.addFault(SEGMENT_ROUTE, faults.holdRequest(), { when: isSegment3, times: 1 })
