@@ -3,9 +3,11 @@ import { createCanvas, GlobalFonts, loadImage, Path2D } from '@napi-rs/canvas'
 import { formatTimeCode } from '@sitereel/contract'
 import sharp from 'sharp'
 import { createDataUrl } from '../mail/renderEmail.js'
+import { encodeAndReleaseCanvas } from '../media/encodeCanvas.js'
 
 const PIXEL_RATIO = 2
 const PREVIEW_SIZE = { width: 1040, height: 548 }
+const PREVIEW_JPEG_QUALITY = 75
 const MAX_LOGO_SIZE = { width: 144 * PIXEL_RATIO, height: 36 * PIXEL_RATIO }
 const SCRIM_COLOR = 'rgba(8, 15, 28, 0.82)'
 const PLAY_BUTTON_RADIUS = 86
@@ -53,7 +55,7 @@ export async function createPreviewDataUrl (posterBytes, durationS) {
   context.drawImage(poster, (canvas.width - width) / 2, (canvas.height - height) / 2, width, height)
   drawPlayButton(context)
   drawDurationBadge(context, formatTimeCode(durationS))
-  return createDataUrl('image/jpeg', await canvas.encode('jpeg', 75))
+  return createDataUrl('image/jpeg', await encodeAndReleaseCanvas(canvas, PREVIEW_JPEG_QUALITY))
 }
 
 /** Returns the logo with its size in CSS pixels, which Outlook takes from the attributes only. */

@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas'
+import { encodeAndReleaseCanvas } from '../media/encodeCanvas.js'
 import { openStreetArchive, openWorldArchive } from './archives.js'
 import { drawAttribution } from './drawAttribution.js'
 import { drawBasemap } from './drawBasemap.js'
@@ -37,7 +38,7 @@ export async function createMapRenderer ({ mapTilesPath }) {
     const streetScene = streetArchive && await loadStreetScene(streetArchive, location)
     const scene = streetScene ?? await loadRegionScene(worldArchive, location)
     const insetScene = await loadInsetScene(worldArchive, location, scene.viewport)
-    return drawMap(scene, insetScene, location).encode('jpeg', JPEG_QUALITY)
+    return encodeAndReleaseCanvas(drawMap(scene, insetScene, location), JPEG_QUALITY)
   }
 
   return { renderMap }
