@@ -35,12 +35,10 @@ function drawFeatures (context, features, { type, filter, color, width, dash }) 
 }
 
 function drawTile (context, tile, viewport) {
-  const featuresByLayer = {}
   context.save()
   clipToTile(context, tile)
   for (const style of listBasemapStyles(viewport.zoom)) {
-    featuresByLayer[style.layerName] ??= listTileFeatures(tile, viewport, style.layerName)
-    drawFeatures(context, featuresByLayer[style.layerName], style)
+    drawFeatures(context, listTileFeatures(tile, viewport, style.layerName), style)
   }
   context.restore()
 }

@@ -9,7 +9,7 @@ const STROKE_MARGIN = 8
 export async function readTiles (archive, viewport, tileZoom) {
   const tiles = await Promise.all(listViewportTiles(viewport, tileZoom).map(async (tile) => {
     const response = await archive.getZxy(tileZoom, tile.column, tile.row)
-    return response && { ...tile, layers: new VectorTile(new PbfReader(response.data)).layers }
+    return response && { ...tile, layers: new VectorTile(new PbfReader(response.data)).layers, featuresByLayer: {} }
   }))
   return tiles.every(Boolean) ? tiles : null
 }
@@ -19,11 +19,7 @@ function isOutsideViewport (points, { width, height }) {
     points.every(({ y }) => y < -STROKE_MARGIN) || points.every(({ y }) => y > height + STROKE_MARGIN)
 }
 
-/**
- * The visible features of one layer of `tile`, as `{ type, properties, geometry }`.
- * `geometry` is an array of rings or lines, each an array of points in viewport pixels.
- */
-export function listTileFeatures (tile, viewport, layerName) {
+function decodeVisibleFeatures (tile, viewport, layerName) {
   const layer = tile.layers[layerName]
   if (!layer) return []
   const scale = tile.size / layer.extent
@@ -35,6 +31,15 @@ export function listTileFeatures (tile, viewport, layerName) {
     return { type: VectorTileFeature.types[feature.type], properties: feature.properties, geometry }
   })
   return features.filter(({ geometry }) => geometry.length > 0)
+}
+
+/**
+ * The visible features of one layer of `tile`, as `{ type, properties, geometry }`.
+ * `geometry` is an array of rings or lines, each an array of points in viewport pixels.
+ */
+export function listTileFeatures (tile, viewport, layerName) {
+  tile.featuresByLayer[layerName] ??= decodeVisibleFeatures(tile, viewport, layerName)
+  return tile.featuresByLayer[layerName]
 }
 
 export function listSceneFeatures ({ tiles, viewport }, layerName) {
