@@ -16,14 +16,18 @@ const cursorSchema = z.string()
   .transform(([epochMs, id]) => ({ recordedAt: new Date(epochMs), id }))
 
 export const listQuerySchema = z.object({
-  search: jobNameSchema.describe('Words that the job name contains, in any order and case'),
+  search: jobNameSchema.describe('Words that the job name contains, in any order, ignoring case and accents'),
   cursor: allowBlank(cursorSchema),
   limit: allowBlank(z.coerce.number().int().min(1).max(MAX_PAGE_SIZE))
     .transform((limit) => limit ?? DEFAULT_PAGE_SIZE)
     .describe(`1 to ${MAX_PAGE_SIZE}, by default ${DEFAULT_PAGE_SIZE}`)
 })
 
-const toContainsPattern = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`
+// remove_accents also converts the typographic apostrophe that iOS keyboards insert.
+function createJobNameCondition (word) {
+  const escapedWord = word.replace(/[\\%_]/g, '\\$&')
+  return sql`remove_accents(job_name) ilike remove_accents(${`%${escapedWord}%`})`
+}
 
 /** One page of the user's completed reports, the latest recording first. */
 export async function listReports (dependencies, userId, { search, cursor, limit }) {
@@ -32,7 +36,7 @@ export async function listReports (dependencies, userId, { search, cursor, limit
     .orderBy('recordedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
-  for (const word of search?.split(/\s+/) ?? []) query = query.where('jobName', 'ilike', toContainsPattern(word))
+  for (const word of search?.split(/\s+/) ?? []) query = query.where(createJobNameCondition(word))
   if (cursor) query = query.where(sql`(recorded_at, id) < (${cursor.recordedAt}, ${cursor.id})`)
 
   const rows = await query.execute()

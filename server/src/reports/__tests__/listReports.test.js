@@ -50,6 +50,14 @@ for (const [search, expectedJobNames] of [
   })
 }
 
+for (const [jobName, search] of [['Café roof', 'cafe'], ['Cafe roof', 'CAFÉ'], ['O’Brien extension', "o'brien"]]) {
+  test(`a search for ${search} finds ${jobName}`, async () => {
+    const client = await signInWithReports([{ jobName }])
+
+    assert.deepEqual(await listJobNames(client, { search }), [jobName])
+  })
+}
+
 test('pages cover reports with equal recordedAt exactly once', async () => {
   const recordedAt = '2025-01-01T10:00:00.123Z'
   const client = await signInWithReports(['A', 'B', 'C', 'D'].map((jobName) => ({ jobName, recordedAt })))
