@@ -23,8 +23,8 @@ function describeMismatch (digest, video) {
   const field = ['sizeBytes', 'sha256'].find((name) => digest[name] !== null && digest[name] !== video[name])
   if (field) return `the uploaded video has ${field} ${video[field]}, expected ${digest[field]}`
 
-  const segment = digest.segmentHashes &&
-    video.segments.find(({ index, sha256 }) => sha256 !== digest.segmentHashes[index])
+  if (digest.segmentHashes === null) return null
+  const segment = video.segments.find(({ index, sha256 }) => sha256 !== digest.segmentHashes[index])
   if (!segment) return null
   return `segment ${segment.index} has sha256 ${segment.sha256}, expected ${digest.segmentHashes[segment.index]}`
 }

@@ -19,10 +19,14 @@ export function toMetadataColumns (fields) {
   }
 }
 
-/** Ignores `durationS`, which the probe replaces, and the recipients that a resend has added since. */
-export function hasSameMetadata (report, fields) {
-  const serialize = (metadata) => JSON.stringify(toMetadataColumns({ ...metadata, durationS: null, recipientIds: [] }))
-  return report.mode === fields.mode &&
-    serialize(report) === serialize(fields) &&
-    fields.recipientIds.every((id) => report.recipientIds.includes(id))
+// Omits durationS, which the probe replaces.
+function serializeMetadata (fields) {
+  const recipientIds = fields.recipientIds.toSorted()
+  return JSON.stringify({ ...toMetadataColumns(fields), mode: fields.mode, recipientIds, durationS: null })
+}
+
+/** Whether the request `body` has the metadata that `completedReport` was completed with. */
+export function hasSameMetadata (completedReport, body) {
+  const originalMetadata = { ...completedReport, recipientIds: completedReport.originalRecipientIds }
+  return serializeMetadata(originalMetadata) === serializeMetadata(body)
 }

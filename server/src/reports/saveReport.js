@@ -71,10 +71,14 @@ async function replaceReport (dependencies, report, submission) {
 export async function saveReport (dependencies, submission) {
   const { database } = dependencies
   const { userId, body } = submission
-  const report = await findOwnReport(database, userId, body.id)
-  if (!report && await insertReport(dependencies, submission)) return { isCreated: true }
-
-  await replaceReport(dependencies, report ?? await getOwnReport(database, userId, body.id), submission)
+  let report = await findOwnReport(database, userId, body.id)
+  if (!report) {
+    const isCreated = await insertReport(dependencies, submission)
+    if (isCreated) return { isCreated }
+    // The id belongs to a concurrent request's report, or to another user's, which is `not_found`.
+    report = await getOwnReport(database, userId, body.id)
+  }
+  await replaceReport(dependencies, report, submission)
   return { isCreated: false }
 }
 

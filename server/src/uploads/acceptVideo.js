@@ -2,17 +2,27 @@ import { probeVideo } from '../media/probeVideo.js'
 import { enqueuePublishJob } from '../publishing/jobs.js'
 import { assertVideoIntegrity } from '../reports/reportDigest.js'
 import { replaceReportObjects } from '../reports/reportFiles.js'
-import { assertUploading, runWithLockedReport, updateReportRow } from '../reports/reportQueries.js'
+import { assertUploading, getOwnReport, runWithLockedReport, updateReportRow } from '../reports/reportQueries.js'
 import { createObjectSource } from '../storage/objectSource.js'
+
+async function probeSegments ({ database, objectStore, keyring }, report, segments) {
+  try {
+    return await probeVideo(createObjectSource(objectStore, keyring.unwrapKey(report.wrappedDataKey), segments))
+  } catch (error) {
+    // Segments that a concurrent DELETE has removed are `not_found`, not a storage fault.
+    await getOwnReport(database, report.userId, report.id)
+    throw error
+  }
+}
 
 /**
  * Moves the report to `processing` with `video`, `{ sizeBytes, sha256, segments }` as the server computed them.
  * The slow checks run before the lock is taken, so whatever changed meanwhile is checked again under it.
  */
-export async function acceptVideo ({ database, objectStore, keyring, clock }, report, video) {
+export async function acceptVideo (dependencies, report, video) {
+  const { database, clock } = dependencies
   assertVideoIntegrity(report, video)
-  const source = createObjectSource(objectStore, keyring.unwrapKey(report.wrappedDataKey), video.segments)
-  const probe = await probeVideo(source)
+  const probe = await probeSegments(dependencies, report, video.segments)
 
   await runWithLockedReport(database, report, async (transaction, lockedReport) => {
     const isAlreadyAccepted = lockedReport.state !== 'uploading' && lockedReport.sha256 === video.sha256
@@ -27,6 +37,7 @@ export async function acceptVideo ({ database, objectStore, keyring, clock }, re
       sizeBytes: video.sizeBytes,
       sha256: video.sha256,
       segmentHashes: null,
+      originalRecipientIds: lockedReport.recipientIds,
       durationS: Math.max(Math.round(probe.durationS), 1),
       probe,
       receivedAt: clock.now()

@@ -90,6 +90,15 @@ test('a complete in flight cannot publish a deleted upload', async (t) => {
   assert.equal((await heldComplete.finish()).statusCode, 404)
 })
 
+test('a PUT /file whose upload is deleted during the probe is 404', async (t) => {
+  const report = await createReport(client, { mode: 'live', ...digest })
+  const heldUpload = await holdRequest(t, 'getObject', () => client.put(`/reports/${report.id}/file`, video))
+
+  await client.delete(`/reports/${report.id}`)
+
+  assert.equal((await heldUpload.finish()).statusCode, 404)
+})
+
 test('a PUT /file in flight cannot write to a report that was deleted and created again', async () => {
   const report = await createReport(client, { mode: 'live', ...digest })
   const upload = await startFileUpload(client, report, video)
