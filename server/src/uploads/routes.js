@@ -1,4 +1,4 @@
-import { digestSchema, reportSchema, SEGMENT_SIZE_BYTES_BY_MODE, sha256Schema } from '@sitereel/contract'
+import { ApiError, digestSchema, reportSchema, SEGMENT_SIZE_BYTES_BY_MODE, sha256Schema } from '@sitereel/contract'
 import { z } from 'zod'
 import { idParamsSchema } from '../http/schemas.js'
 import { getOwnReport } from '../reports/reportQueries.js'
@@ -15,8 +15,15 @@ const binaryBodySchema = {
   body: z.any().refine(Boolean, 'must not be empty').meta({ type: 'string', format: 'binary' })
 }
 
-async function registerSegmentRoute (app, { dependencies }) {
+function rejectOtherContentTypes (app) {
   app.removeAllContentTypeParsers()
+  app.addContentTypeParser('*', async () => {
+    throw new ApiError('unsupported_media_type', `Content-Type must be ${BINARY_CONTENT_TYPE}`)
+  })
+}
+
+async function registerSegmentRoute (app, { dependencies }) {
+  rejectOtherContentTypes(app)
   app.addContentTypeParser(BINARY_CONTENT_TYPE, { parseAs: 'buffer' }, async (request, bytes) => bytes)
 
   app.put('/reports/:id/segments/:n', {
@@ -32,7 +39,7 @@ async function registerSegmentRoute (app, { dependencies }) {
 }
 
 async function registerFileRoute (app, { dependencies }) {
-  app.removeAllContentTypeParsers()
+  rejectOtherContentTypes(app)
   app.addContentTypeParser(BINARY_CONTENT_TYPE, async (request, stream) => stream)
 
   app.put('/reports/:id/file', {

@@ -17,7 +17,7 @@ async function * readAndHash (bodyStream, hash) {
       yield chunk
     }
   } catch (error) {
-    // A phone that loses its signal is no fault of the server, so this is not logged as one.
+    // A client disconnect is a 4xx, so that it is not logged as a server error.
     throw createValidationError({ body: `is incomplete: ${error.message}` })
   } finally {
     // Discards the rest after an error: many clients read the response only once they have sent the whole body.

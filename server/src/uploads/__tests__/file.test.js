@@ -66,6 +66,14 @@ test('a repeated POST reports how many segments are stored', async () => {
   assert.equal(storedSegmentCount, 3)
 })
 
+test('another Content-Type gets an error that names the expected one', async () => {
+  const report = await createLiveReport()
+
+  const { body } = await client.put(`/reports/${report.id}/file`, video, { headers: { 'content-type': 'video/mp4' } })
+
+  assert.deepEqual(body, { code: 'unsupported_media_type', message: 'Content-Type must be application/octet-stream' })
+})
+
 test('a Content-Length over 2 GiB is 413 before the body is sent', async (t) => {
   const report = await createLiveReport()
   const putRequest = request(`${server.url}/reports/${report.id}/file`, {
