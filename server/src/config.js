@@ -15,6 +15,7 @@ const domainSchema = z.string().trim().toLowerCase()
   .regex(/^([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]+$/u, 'must be a domain such as example.com')
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be an IP address or CIDR range')
+  .refine((address) => !address.endsWith('/0'), 'must not include every address, or any client could forge its own')
 
 const jsonFileSchema = z.string().transform((path, context) => {
   try {
@@ -58,7 +59,7 @@ const environmentSchema = z.object({
 })
 
 function parseEnvironment (env) {
-  const variables = Object.fromEntries(Object.entries(env).filter(([, value]) => value))
+  const variables = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()))
   const { data, error } = environmentSchema.safeParse(variables)
   if (!error) return data
   const formatIssue = ({ path, message }) => `${path.join('.')}: ${path[0] in variables ? message : 'is not set'}`

@@ -16,8 +16,8 @@ const REQUIRED_VARIABLES = {
 
 const readConfigWith = (variables) => readConfig({ ...REQUIRED_VARIABLES, ...variables })
 
-test('unset or empty optional variables take their defaults', () => {
-  const { port, host, trustProxy, oidcProviders, allowedEmailDomains } = readConfigWith({ PORT: '', TRUST_PROXY: '' })
+test('unset or blank optional variables take their defaults', () => {
+  const { port, host, trustProxy, oidcProviders, allowedEmailDomains } = readConfigWith({ PORT: ' ', TRUST_PROXY: '' })
 
   assert.deepEqual([port, host, trustProxy, oidcProviders, allowedEmailDomains], [3000, '127.0.0.1', false, [], null])
 })
@@ -59,6 +59,7 @@ for (const [name, value] of [
   ['MAIL_FROM', 'Sitereel'],
   ['PORT', 'http'],
   ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
   ['SMS_WEBHOOK_URL', 'sms.example.com'],
   ['OIDC_PROVIDERS_PATH', '/absent/providers.json'],
   ['ALLOWED_EMAIL_DOMAINS', 'maya@example.com']
