@@ -18,7 +18,7 @@ import { registerRecipientRoutes } from './recipients/routes.js'
 import { registerReportRoutes } from './reports/routes.js'
 import { registerUploadRoutes } from './uploads/routes.js'
 
-// Frees the buffers of a phone that lost its signal. A slow request that still sends bytes has no time limit.
+// Frees the buffers of a dead connection. A slow request that still sends bytes has no time limit.
 const SOCKET_IDLE_TIMEOUT_MS = 120_000
 
 // Each feature gets a Fastify scope of its own, so its hooks and body parsers affect no other.

@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import { readConfig } from './config.js'
 import { startServer } from './server.js'
 
-// The worker gives up after minutes without a database. A server without one would accept reports and never
+// A worker stops after minutes without a database. A server without its worker would accept reports and never
 // publish them, so it exits for its supervisor to restart it.
 function throwWorkerStopped () {
   throw new Error('the job worker stopped unexpectedly')

@@ -12,6 +12,7 @@ const routes = []
 async function collectRoutes (app) {
   app.addHook('onRoute', ({ method, url }) => routes.push(...[method].flat().map((name) => ({ method: name, url }))))
 }
+// Disables Fastify's encapsulation, so that the hook applies to the routes of every scope.
 collectRoutes[Symbol.for('skip-override')] = true
 
 const server = await startTestServer({ plugins: [collectRoutes] })
