@@ -10,7 +10,7 @@ export function Notice ({ tone, icon, title, message, action, style }) {
   const { foreground, background } = getToneTokens(tone)
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.notice, action && styles.noticeWithAction, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={24} color={foreground} />
       <View accessible aria-live='polite' style={styles.content}>
         <Text variant='label' color={foreground}>{title}</Text>
@@ -26,9 +26,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.sm,
-    paddingLeft: 14,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
     borderRadius: radii.button
   },
+  noticeWithAction: { paddingRight: spacing.sm },
   content: { flex: 1, paddingVertical: spacing.xs }
 })

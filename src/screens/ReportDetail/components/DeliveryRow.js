@@ -23,13 +23,15 @@ export function DeliveryRow ({ report, isStale, onPress }) {
   }
 
   const failedCount = countAlerts(alerts, 'failed')
+  const failureBadge = failedCount > 0 && <Badge {...ALERT_BADGE_BY_STATE.failed} label={`${failedCount} failed`} />
   const summary = formatAlertSummary(alerts)
   return (
     <ListRow
       title='Delivery'
       subtitle={firstViewedAt ? `${summary} · Viewed` : summary}
       leading={icon}
-      badge={failedCount > 0 && <Badge {...ALERT_BADGE_BY_STATE.failed} label={`${failedCount} failed`} />}
+      badge={isNarrowWindow && failureBadge}
+      trailing={!isNarrowWindow && failureBadge}
       isFlush
       hasChevron
       onPress={onPress}

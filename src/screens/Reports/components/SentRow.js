@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { BADGE_BY_STATUS } from '../../../components/reports/statusBadges.js'
 import { Thumbnail } from '../../../components/reports/Thumbnail.js'
 import { Badge, Icon, Text } from '../../../components/ui/index.js'
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow.js'
 import { spacing } from '../../../theme/index.js'
 import { formatCount } from '../../../utils/formatCount.js'
 import { ReportRow } from './ReportRow.js'
@@ -11,15 +12,16 @@ function Indicator ({ icon, label, isActive, style, ...textProps }) {
   const color = isActive ? 'text' : 'textSecondary'
   return (
     <View style={[styles.indicator, style]}>
-      <Icon name={icon} size={16} color={color} />
+      {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant='caption' color={color} {...textProps}>{label}</Text>
     </View>
   )
 }
 
 function ViewIndicator ({ report }) {
-  if (report.firstViewedAt) return <Indicator icon='eye' label='Viewed' isActive />
-  return !report.isUndelivered && <Indicator icon='eye-off-outline' label='Not viewed' />
+  const hasIcon = !useIsNarrowWindow()
+  if (report.firstViewedAt) return <Indicator icon={hasIcon && 'eye'} label='Viewed' isActive />
+  return !report.isUndelivered && <Indicator icon={hasIcon && 'eye-off-outline'} label='Not viewed' />
 }
 
 function CommentIndicator ({ commentCount }) {
