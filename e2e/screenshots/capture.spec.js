@@ -82,6 +82,7 @@ test('recording in High Quality', async ({ page }) => {
 test('an interrupted recording', async ({ page }) => {
   await startRecording(page, { jobName: '14 Mill Lane – slipped slates', durationS: 3 })
   await page.reload()
+  await expect(page.getByLabel('Job name')).toBeVisible()
   await getButton(page, 'Send').hover()
   await saveScreenshot(page, 'capture-interrupted')
 })

@@ -11,5 +11,6 @@ function findChromium () {
 
 export const chromiumLaunchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-  args: ['--disable-gpu']
+  // With an emulated scale factor, an iframe in a separate process receives clicks aimed outside its bounds.
+  args: ['--disable-gpu', '--disable-site-isolation-trials']
 }
