@@ -1,10 +1,9 @@
 import { buildApp } from './app.js'
 import { rethrowWithVariable } from './config.js'
 import { closeDependencies, createDependencies } from './dependencies.js'
-import { featureJobs, jobGroups } from './featureJobs.js'
+import { jobGroups } from './featureJobs.js'
 import { drainRequests } from './http/drainRequests.js'
-import { requeueStalledJobs } from './jobs/requeueStalledJobs.js'
-import { startWorker } from './jobs/worker.js'
+import { startSupervisedWorker } from './jobs/supervisedWorker.js'
 
 /**
  * Migrates the database, serves HTTP and runs the jobs. `overrides` replace dependencies, and `plugins` are
@@ -12,8 +11,7 @@ import { startWorker } from './jobs/worker.js'
  */
 export async function startServer (config, { overrides, plugins } = {}) {
   const dependencies = await createDependencies(config, overrides)
-  await requeueStalledJobs(dependencies, featureJobs)
-  const workers = await Promise.all(jobGroups.map((jobs) => startWorker(dependencies, jobs)))
+  const workers = await Promise.all(jobGroups.map((jobs) => startSupervisedWorker(dependencies, jobs)))
   const app = buildApp(dependencies, plugins)
   await app.listen({ host: config.host, port: config.port }).catch(rethrowWithVariable('HOST and PORT'))
 
@@ -22,5 +20,5 @@ export async function startServer (config, { overrides, plugins } = {}) {
     await closeDependencies(dependencies)
   }
 
-  return { app, dependencies, close, workerStopped: Promise.race(workers.map(({ promise }) => promise)) }
+  return { app, dependencies, close }
 }

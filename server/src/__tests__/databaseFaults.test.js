@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
 import { cp } from 'node:fs/promises'
 import { after, test } from 'node:test'
+import { waitUntil } from '../../../test-support/waitUntil.js'
 import {
   createDeployment, createScenario, dropServerConnections, uploadAndBlockPublishing, waitForDelivery
 } from '../../test-support/deployment.js'
@@ -58,6 +59,17 @@ test('a publish job whose connections are dropped runs again', async (t) => {
   const publishing = await uploadAndBlockPublishing(t, deployment, scenario, video)
 
   await dropServerConnections(deployment)
+  await publishing.release()
+
+  assert.deepEqual(await waitForDelivery(server, scenario), expectedDelivery)
+})
+
+test('a job worker that a database outage has stopped restarts, and publishes the report', async (t) => {
+  const scenario = await createScenario(server, video)
+  const publishing = await uploadAndBlockPublishing(t, deployment, scenario, video)
+  const outputOffset = server.getOutput().length
+
+  await runDuringOutage(() => waitUntil(() => server.getOutput().includes('restarting the job worker', outputOffset)))
   await publishing.release()
 
   assert.deepEqual(await waitForDelivery(server, scenario), expectedDelivery)

@@ -12,7 +12,7 @@ export function getWorkerOptions ({ pool, logger }) {
     pgPool: pool,
     logger: new Logger(() => writeLog),
     noHandleSignals: true,
-    // Only batched job results are retried after a dropped connection. An unbatched one is an unhandled rejection.
+    // Without batching, a failure to record a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } }
   }
 }
@@ -34,6 +34,7 @@ function waitForFirstPoll ({ events }) {
     events.once('job:start', resolve)
     events.once('worker:getJob:empty', resolve)
     events.once('worker:getJob:error', ({ error }) => reject(error))
+    events.once('pool:gracefulShutdown', () => reject(new Error('the job worker stopped before its first poll')))
   })
 }
 
@@ -49,6 +50,11 @@ export async function startWorker (dependencies, jobs) {
     taskList: createTaskList(dependencies, jobs),
     parsedCronItems: parseCronItems(cronItems)
   })
-  await waitForFirstPoll(runner)
+  try {
+    await waitForFirstPoll(runner)
+  } catch (error) {
+    await runner.stop()
+    throw error
+  }
   return runner
 }
