@@ -1,7 +1,10 @@
 import { access, constants, mkdir, open, readdir, readFile, stat, unlink } from 'node:fs/promises'
 import path from 'node:path'
+import pLimit from 'p-limit'
 
 const SHARD_NAME_LENGTH = 2
+// Each read holds a buffer of the whole object while it waits for the thread pool. With 4, viewers stall.
+const MAX_CONCURRENT_READS = 16
 
 function ignoreMissingFile (error) {
   if (error.code !== 'ENOENT') throw error
@@ -43,6 +46,7 @@ export async function createDiskStore (rootDirectory) {
   await mkdir(rootDirectory, { recursive: true })
   await access(rootDirectory, constants.W_OK)
   const getObjectPath = (objectKey) => path.join(rootDirectory, objectKey.slice(0, SHARD_NAME_LENGTH), objectKey)
+  const limitRead = pLimit(MAX_CONCURRENT_READS)
 
   return {
     async putObject (objectKey, chunks) {
@@ -52,7 +56,7 @@ export async function createDiskStore (rootDirectory) {
       await writeNewFile(objectPath, chunks)
     },
 
-    getObject: (objectKey) => readFile(getObjectPath(objectKey)).catch(ignoreMissingFile),
+    getObject: (objectKey) => limitRead(readFile, getObjectPath(objectKey)).catch(ignoreMissingFile),
 
     deleteObject: (objectKey) => deleteFile(getObjectPath(objectKey)),
 
