@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process'
 import { fileURLToPath } from 'node:url'
 
-const CLI_PATH = fileURLToPath(new URL('../src/cli.js', import.meta.url))
+export const CLI_PATH = fileURLToPath(new URL('../src/cli.js', import.meta.url))
 
 /** Runs an operator command as a process, on the database and storage of the test `server`. */
 export function runCommand (server, commandArguments, variables) {

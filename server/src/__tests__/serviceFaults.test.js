@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict'
 import fs from 'node:fs/promises'
 import { after, mock, test } from 'node:test'
+import { advanceTime } from '../../test-support/advanceTime.js'
 import { createScenario, waitForDelivery } from '../../test-support/deployment.js'
-import { generateThreeSegmentVideo, getReport, hashBytes, listObjectKeys, uploadSegments } from '../../test-support/reports.js'
+import {
+  generateThreeSegmentVideo, getReport, hashBytes, listObjectKeys, uploadSegments
+} from '../../test-support/reports.js'
 import { startTestServer } from '../../test-support/testServer.js'
 
 const video = await generateThreeSegmentVideo()
@@ -84,8 +87,7 @@ test('an alert waits while SMTP is down, and is sent once when it is back', asyn
   const { state, alerts } = await getReport(scenario.client, scenario.report.id)
 
   server.smtp.setFailure(null)
-  server.clock.advance(60_000)
-  await server.drainJobs()
+  await advanceTime(server, { minutes: 1 })
 
   assert.deepEqual([state, alerts[0].state], ['published', 'pending'])
   assert.deepEqual(await waitForDelivery(server, scenario), expectedDelivery)

@@ -17,9 +17,9 @@ afterEach(() => deployment.killServers())
 after(() => deployment.close())
 
 async function startDraining (server) {
-  const exited = server.stop('SIGTERM')
+  const exitCode = server.stop('SIGTERM')
   await waitUntil(() => server.getOutput().includes('draining requests and jobs'))
-  return { exited }
+  return { exitCode }
 }
 
 test('SIGKILL during an upload loses no stored segment', async () => {
@@ -67,10 +67,10 @@ test('SIGTERM lets a running job finish', async (t) => {
   const scenario = await createScenario(server, video)
   const publishing = await uploadAndBlockPublishing(t, deployment, scenario, video)
 
-  const { exited } = await startDraining(server)
+  const { exitCode } = await startDraining(server)
   await publishing.release()
 
-  assert.equal(await exited, 0)
+  assert.equal(await exitCode, 0)
   assert.match(server.getOutput(), /Completed task \d+ \(publishReport/)
 })
 
@@ -79,9 +79,9 @@ test('SIGTERM lets an upload in progress finish', async () => {
   const scenario = await createScenario(server, video)
   const upload = await startFileUpload(scenario.client, scenario.report, video)
 
-  const { exited } = await startDraining(server)
+  const { exitCode } = await startDraining(server)
   const response = await upload.finish()
 
   assert.equal(response.statusCode, 200)
-  assert.equal(await exited, 0)
+  assert.equal(await exitCode, 0)
 })
