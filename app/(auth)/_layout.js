@@ -1,4 +1,4 @@
-const settings = { anchor: 'sign-in' }
-
 export { AuthLayout as default } from '../../src/navigation/AuthLayout.js'
-export { settings as unstable_settings }
+
+// eslint-disable-next-line camelcase -- expo-router reads this name.
+export const unstable_settings = { anchor: 'sign-in' }

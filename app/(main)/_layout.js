@@ -1,4 +1,4 @@
-const settings = { anchor: '(tabs)' }
-
 export { MainLayout as default } from '../../src/navigation/MainLayout.js'
-export { settings as unstable_settings }
+
+// eslint-disable-next-line camelcase -- expo-router reads this name.
+export const unstable_settings = { anchor: '(tabs)' }
