@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { chromiumLaunchOptions } from './e2e/support/chromium.js'
 
@@ -16,6 +17,8 @@ export default defineConfig({
   globalSetup: './e2e/support/servePreview.js',
   forbidOnly: true,
   fullyParallel: true,
+  // Each worker runs a browser and a server, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
