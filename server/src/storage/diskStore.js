@@ -4,7 +4,7 @@ import pLimit from 'p-limit'
 
 const SHARD_NAME_LENGTH = 2
 // Each read holds a buffer of the whole object while it waits for the thread pool. With 4, viewers stall.
-const MAX_CONCURRENT_READS = 16
+const MAX_CONCURRENT_READS = 8
 
 function ignoreMissingFile (error) {
   if (error.code !== 'ENOENT') throw error

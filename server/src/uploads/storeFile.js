@@ -7,8 +7,9 @@ import { createReportObjectWriter } from '../reports/reportFiles.js'
 import { acceptVideo } from './acceptVideo.js'
 import { commitSegment } from './storeSegment.js'
 
-// Receiving the next segment overlaps the flush of the earlier ones. An upload holds this many in memory.
-const SEGMENT_CONCURRENCY = 3
+const MAX_SEGMENT_CONCURRENCY = 8
+
+let activeUploadCount = 0
 
 async function * readAndHash (bodyStream, hash) {
   try {
@@ -43,14 +44,25 @@ async function * fillSegmentWriters (dependencies, report, chunks) {
   if (writer.getSizeBytes() > 0) yield writer
 }
 
+/**
+ * A single upload receives the next segments while it flushes the earlier ones. Concurrent uploads keep the store
+ * busy without that, so each holds fewer segments in memory.
+ */
+async function commitSegments (dependencies, report, writers) {
+  activeUploadCount++
+  try {
+    const concurrency = Math.ceil(MAX_SEGMENT_CONCURRENCY / activeUploadCount)
+    return await pMap(writers, (writer, index) => commitSegment(dependencies, report, index, writer), { concurrency })
+  } finally {
+    activeUploadCount--
+  }
+}
+
 /** Stores each whole segment of `bodyStream` as it arrives, and completes the upload if the digest is known. */
 export async function storeFile (dependencies, report, bodyStream) {
   const fileHash = createHash('sha256')
-  const segments = await pMap(
-    fillSegmentWriters(dependencies, report, readAndHash(bodyStream, fileHash)),
-    (writer, index) => commitSegment(dependencies, report, index, writer),
-    { concurrency: SEGMENT_CONCURRENCY }
-  )
+  const writers = fillSegmentWriters(dependencies, report, readAndHash(bodyStream, fileHash))
+  const segments = await commitSegments(dependencies, report, writers)
   if (!hasDigest(report)) return
 
   const sizeBytes = segments.reduce((sum, segment) => sum + segment.sizeBytes, 0)
