@@ -52,6 +52,7 @@ export async function up (database) {
     create table auth_tokens (
       token_hash bytea primary key,
       user_id uuid not null references users on delete cascade,
+      sign_in_method text not null check (sign_in_method in ('code', 'sso')),
       expires_at timestamptz not null
     );
     create index on auth_tokens (user_id);

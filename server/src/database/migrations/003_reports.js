@@ -3,6 +3,11 @@ import { sql } from 'kysely'
 const createTables = sql`
   create extension if not exists pg_trgm;
   create extension if not exists btree_gin;
+  create extension if not exists unaccent;
+
+  -- An index needs an immutable function, and unaccent is declared only stable.
+  create function remove_accents(input text) returns text language sql immutable parallel safe
+    return unaccent('unaccent', input);
 
   create type report_state as enum ('uploading', 'processing', 'published', 'expired');
 
@@ -21,6 +26,7 @@ const createTables = sql`
     accuracy_m double precision,
     is_location_mocked boolean not null default false,
     recipient_ids uuid[] not null,
+    original_recipient_ids uuid[] not null default '{}', -- As of completion, before a resend adds any.
     sender_snapshot jsonb,
     logo_id uuid references logos,
     is_logo_visible boolean not null default false,
@@ -44,7 +50,8 @@ const createTables = sql`
   );
 
   create index reports_by_user on reports (user_id, recorded_at desc, id desc);
-  create index reports_by_job_name on reports using gin (user_id, job_name gin_trgm_ops) with (fastupdate = off);
+  create index reports_by_job_name on reports
+    using gin (user_id, remove_accents(job_name) gin_trgm_ops) with (fastupdate = off);
   create index reports_by_state on reports (state, expires_at);
   create index reports_by_logo on reports (logo_id) where logo_id is not null;
 
