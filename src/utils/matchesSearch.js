@@ -1,7 +1,9 @@
-const normalizeText = (text) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().trim()
+function normalizeText (text) {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').replaceAll('’', "'").toLowerCase()
+}
 
-/** Whether one of `texts` (null entries are skipped) contains `query`, ignoring case and diacritics. */
+/** Whether `texts` together contain each word of `query`, ignoring case, diacritics and the style of apostrophes. */
 export function matchesSearch (texts, query) {
-  const normalizedQuery = normalizeText(query)
-  return texts.some((text) => text && normalizeText(text).includes(normalizedQuery))
+  const searchedText = normalizeText(texts.join(' '))
+  return normalizeText(query).split(/\s+/).every((word) => searchedText.includes(word))
 }

@@ -22,7 +22,7 @@ function useReportsQuery (search, isEnabled) {
   })
 }
 
-/** The unsent items and the sent reports whose job name contains `search`, both newest first. */
+/** The unsent items and the sent reports whose job name matches `search`, both newest first. */
 export function useReportList (search) {
   const queueItems = useAtomValue(queueItemsAtom)
   const isTyping = useDebouncedValue(search, SEARCH_DELAY_MS) !== search
