@@ -11,7 +11,12 @@ export const TOM = { name: 'Tom Reeve', email: 'tom@example.com', phone: '+44770
 export const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 export const getField = (page, name) => page.getByRole('textbox', { name, exact: true })
 export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true })
-export const openTab = (page, name) => page.getByRole('tab', { name }).click()
+
+export async function openTab (page, name) {
+  await page.getByRole('tab', { name }).click()
+  // Until then, a locator can still match an element of the previous tab.
+  await page.getByRole('tab', { name, selected: true }).waitFor()
+}
 
 /** Signs in from the Sign in screen, with the code in the real email. */
 export async function signInByCode (page, server, email) {
