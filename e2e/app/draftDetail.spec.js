@@ -12,7 +12,7 @@ test.beforeEach(async ({ page, server }) => {
   await getReportRow(page, 'Mill Lane').click()
 })
 
-test('Save video hands over the recording of a failed draft', async ({ page }) => {
+test('Save video exports the recording of a failed draft', async ({ page }) => {
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save video').click()])
 
   expect((await stat(await download.path())).size).toBeGreaterThan(0)

@@ -80,7 +80,7 @@ export function createSession ({ adapters, database, store, queryClient }, { use
   }
 
   /** Retries now everything that waits for the server. Never rejects. */
-  async function synchronize () {
+  async function syncSession () {
     uploadEngine.runQueue({ isEarly: true })
     await Promise.all([refreshUser(), uploadEngine.syncRecipients(), queryClient.invalidateQueries()])
   }
@@ -98,5 +98,5 @@ export function createSession ({ adapters, database, store, queryClient }, { use
     await uploadEngine.stop()
   }
 
-  return { userId, api, cache, uploadEngine, saveUser, refreshUser, synchronize, start, stop }
+  return { userId, api, cache, uploadEngine, saveUser, refreshUser, syncSession, start, stop }
 }

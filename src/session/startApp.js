@@ -18,7 +18,7 @@ export async function startApp (adapters, store) {
 
   await Promise.all([persistAppearance(store, settings), auth.restoreSession()])
   adapters.backgroundTask.registerTask().catch(logError)
-  const unsubscribe = subscribeToDeviceState(store, () => store.get(sessionAtom)?.synchronize())
+  const unsubscribe = subscribeToDeviceState(store, () => store.get(sessionAtom)?.syncSession())
 
   async function stop () {
     unsubscribe()

@@ -23,7 +23,7 @@ export function createUploadEngine (options) {
   const scheduler = createScheduler({ ...context, leases, attempts, publications })
   const queueActions = createQueueActions({ ...context, attempts, scheduler, serverDeletions })
 
-  async function resumeWork (isEarly) {
+  async function resumePendingTasks (isEarly) {
     recipientSync.retryChanges()
     serverDeletions.retryDeletions()
     await publications.watchProcessingReports()
@@ -33,7 +33,7 @@ export function createUploadEngine (options) {
 
   /** Never rejects. With `deadlineMs` (epoch time) it also waits for publication, and stops the engine at that time. */
   async function runQueue ({ isEarly = false, deadlineMs } = {}) {
-    const uploads = context.trackTask(resumeWork(isEarly))
+    const uploads = context.trackTask(resumePendingTasks(isEarly))
     if (deadlineMs === undefined) return uploads
 
     const deadlineTimer = setTimeout(stop, deadlineMs - Date.now())

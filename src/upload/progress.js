@@ -5,14 +5,14 @@ export function createProgress ({ onProgress }, { reportId, mode, sizeBytes, seg
   // Before the first attempt, `segmentsUploaded` includes Live segments that the muxer has since rewritten.
   const previousStoredCount = lastAttemptAt ? segmentsUploaded : 0
   let storedCount = segmentsUploaded
-  let hasCountRisen = false
+  let hasCountIncreased = false
 
   function emitBytes (uploadedBytes) {
     onProgress?.(reportId, { uploadedBytes: Math.min(uploadedBytes, sizeBytes), totalBytes: sizeBytes })
   }
 
   function setStoredCount (count) {
-    if (count > storedCount) hasCountRisen = true
+    if (count > storedCount) hasCountIncreased = true
     storedCount = count
     emitBytes(count * SEGMENT_SIZE_BYTES_BY_MODE[mode])
   }
@@ -22,6 +22,6 @@ export function createProgress ({ onProgress }, { reportId, mode, sizeBytes, seg
     setStoredCount,
     getStoredCount: () => storedCount,
     // An attempt that has advanced is repeated without delay, so storing the same segments again must not count.
-    hasAdvanced: () => hasCountRisen && storedCount > previousStoredCount
+    hasAdvanced: () => hasCountIncreased && storedCount > previousStoredCount
   }
 }

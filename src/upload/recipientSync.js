@@ -28,7 +28,7 @@ export function createRecipientSync ({ api, recipientStore, signal, isOnline, em
     }
   }
 
-  async function exchangeRecipients () {
+  async function pushAndPullRecipients () {
     await sendPendingChanges()
     const { recipients } = await api.recipients.listRecipients({ signal })
     await recipientStore.replaceSyncedRecipients(recipients)
@@ -48,7 +48,7 @@ export function createRecipientSync ({ api, recipientStore, signal, isOnline, em
   return {
     saveRecipient: (recipient) => commitChange(recipientStore.saveRecipient(recipient)),
     deleteRecipient: (id) => commitChange(recipientStore.deleteRecipient(id)),
-    syncRecipients: () => runIfOnline(exchangeRecipients),
+    syncRecipients: () => runIfOnline(pushAndPullRecipients),
     retryChanges: () => runIfOnline(sendPendingChanges),
 
     /** Rejects if a change is left pending. With nothing to push, it does not wait for a running sync. */

@@ -9,7 +9,7 @@ async function postReport (api, body, signal) {
     return await api.reports.createReport(body, { signal })
   } catch (error) {
     if (!error.fields?.timeZone) throw error
-    // A phone can name a zone that the server does not know, such as 'GMT+05:30'. That must not strand its video.
+    // A phone can name a zone that the server does not know, such as 'GMT+05:30'. The report must still publish.
     return api.reports.createReport({ ...body, timeZone: 'UTC' }, { signal })
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 import { createMuxer } from '../muxers.js'
 
-/** Starts a recording on `device` and plays the camera's part. `metadata` overrides the report's fields. */
+/** Starts a recording on `device` and emits the camera's events. `metadata` overrides the report's fields. */
 export async function startRecording (device, { behavior = 'headerRewrite', video, bytesPerSecond, ...metadata } = {}) {
   const id = randomUUID()
   const handlers = await device.engine.startRecording({

@@ -3,7 +3,7 @@ import path from 'node:path'
 import pLimit from 'p-limit'
 
 const SHARD_NAME_LENGTH = 2
-// Each read holds a buffer of the whole object while it waits for the thread pool. With 4, viewers stall.
+// Each read holds a buffer of the whole object while it waits for the thread pool. A lower limit stalls viewers.
 const MAX_CONCURRENT_READS = 8
 
 function ignoreMissingFile (error) {

@@ -8,7 +8,7 @@ import { Notice } from '../ui/index.js'
 export function RetryBanner ({ message, error, style }) {
   const isOnline = useAtomValue(isOnlineAtom)
   const isServerReachable = useAtomValue(isServerReachableAtom)
-  const { mutate: retry, isPending } = useMutation({ mutationFn: useSession().synchronize })
+  const { mutate: retry, isPending } = useMutation({ mutationFn: useSession().syncSession })
   const isServerFailing = error?.statusCode >= 500
   if (isOnline && isServerReachable && !isServerFailing) return null
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { Button } from '../ui/index.js'
 
-/** The action that gets an unsent report going: Send report, Retry, or Subscribe when the server demands it. */
+/** The primary action of an unsent report: Send report, Retry, or Subscribe when the server demands it. */
 export function SendButton ({ item, onSend }) {
   if (item.state === 'draft') return <Button label='Send report' icon='paper-plane' onPress={onSend} />
   if (item.lastError === 'entitlement_expired') {

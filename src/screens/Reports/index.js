@@ -20,7 +20,7 @@ function EmptyContent ({ query, search, onClearSearch }) {
   return (
     <EmptyState
       icon='film-outline'
-      title={'No reports yet –\ntap record on Capture.'}
+      title='No reports yet – tap record on Capture.'
       message='Everything you send is kept here for a year, with its comments.'
     >
       <Button label='Go to Capture' icon='videocam' onPress={() => router.navigate('/')} />

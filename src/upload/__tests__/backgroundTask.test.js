@@ -34,7 +34,7 @@ test('the background task ends at its deadline, without counting the attempt', a
   assertFields(device.getItem(id), { state: 'queued', attempts: 0 })
 })
 
-test('the background task leaves alone a report that the app is sending', async (t) => {
+test('the background task skips a report that the app is sending', async (t) => {
   const { clock, server, device } = await setUpHangingUpload(t)
   await clock.tickAsync(15_000)
 

@@ -80,7 +80,7 @@ for (const [description, generate] of [
   })
 }
 
-test('probeVideo passes on a storage fault instead of blaming the video', async () => {
+test('probeVideo rethrows a storage fault instead of unsupported_video', async () => {
   const error = new Error('the store is down')
   const source = createFailingSource(await generateVideo(), { failureOffset: 1000, error })
 

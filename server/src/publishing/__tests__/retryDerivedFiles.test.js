@@ -53,7 +53,7 @@ test('the poster and the rendition are added once FFmpeg is installed', async ()
   assert.equal((await server.client.get(`${report.shareUrl}/poster`)).statusCode, 200)
 })
 
-test('a failed map holds back neither the poster nor the alert', async (context) => {
+test('a failed map blocks neither the poster nor the alert', async (context) => {
   failMapRendering(context, 1)
 
   const { report } = await createPublishedReport(server, LOCATION)

@@ -35,7 +35,7 @@ test('stays for a failed report after another one is published', async () => {
   expect(await screen.findByText('A report didn’t send')).toBeOnTheScreen()
 })
 
-test('Retry sends every failed report, and the banner goes', async () => {
+test('Retry sends every failed report, and hides the banner', async () => {
   const { server, account } = await renderAppWithReports({ url: '/account', unsent: [FAILED_FIELDS, FAILED_FIELDS] })
 
   await pressButton('Retry failed reports')

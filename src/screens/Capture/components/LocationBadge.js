@@ -9,13 +9,13 @@ function formatAccuracy (accuracyM) {
 }
 
 function getPillProps ({ fix, isSearching }) {
-  const weakProps = { icon: 'location-outline', iconColor: 'warning' }
+  const warningProps = { icon: 'location-outline', iconColor: 'warning' }
   if (fix === null && isSearching) return { icon: 'location-outline', iconColor: 'onMediaMuted', label: 'Locating…' }
-  if (fix === null) return { ...weakProps, label: 'No location' }
-  if (fix.accuracyM === null) return { ...weakProps, label: 'Located' }
+  if (fix === null) return { ...warningProps, label: 'No location' }
+  if (fix.accuracyM === null) return { ...warningProps, label: 'Located' }
 
   const label = formatAccuracy(fix.accuracyM)
-  const iconProps = fix.accuracyM <= MAX_ACCURATE_RADIUS_M ? { icon: 'location', iconColor: 'success' } : weakProps
+  const iconProps = fix.accuracyM <= MAX_ACCURATE_RADIUS_M ? { icon: 'location', iconColor: 'success' } : warningProps
   return { ...iconProps, label, role: 'img', 'aria-label': `Location accuracy ${label}` }
 }
 

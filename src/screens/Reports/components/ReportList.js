@@ -21,7 +21,7 @@ export function ReportList ({ query, unsentItems, sentReports, header, emptyCont
   const { colors } = useTheme()
   const listRef = useRef(null)
   useScrollToTop(listRef)
-  const { mutate: refresh, isPending: isRefreshing } = useMutation({ mutationFn: useSession().synchronize })
+  const { mutate: refresh, isPending: isRefreshing } = useMutation({ mutationFn: useSession().syncSession })
   const sections = [
     { key: 'unsent', title: `Not sent yet · ${unsentItems.length}`, data: unsentItems, Row: UnsentRow },
     { key: 'sent', title: 'Sent', data: sentReports, Row: SentRow }
