@@ -19,7 +19,8 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
 
 const jsonFileSchema = z.string().transform((path, context) => {
   try {
-    return JSON.parse(readFileSync(path, 'utf8'))
+    // TextDecoder removes the byte order mark that Windows editors write.
+    return JSON.parse(new TextDecoder().decode(readFileSync(path)))
   } catch (error) {
     // A SyntaxError's message quotes the file, which holds client secrets.
     context.addIssue(`must name a readable JSON file, but ${path} gave ${error.code ?? error.name}`)

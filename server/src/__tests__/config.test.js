@@ -32,15 +32,17 @@ test('ALLOWED_EMAIL_DOMAINS accepts spaces, capitals and a leading @', () => {
   assert.deepEqual(config.allowedEmailDomains, ['example.com', 'example.org'])
 })
 
-test('OIDC_PROVIDERS_PATH is read as JSON', async (t) => {
-  const providers = [{ domains: ['example.com'], issuer: 'https://id.example.com', clientId: 'a', clientSecret: 'b' }]
-  const directory = await mkdtemp(path.join(tmpdir(), 'sitereel-config-'))
-  t.after(() => rm(directory, { recursive: true }))
-  const filePath = path.join(directory, 'providers.json')
-  await writeFile(filePath, JSON.stringify(providers))
+for (const [encoding, prefix] of [['UTF-8', ''], ['UTF-8 with a byte order mark', '\uFEFF']]) {
+  test(`OIDC_PROVIDERS_PATH is read as JSON in ${encoding}`, async (t) => {
+    const providers = [{ domains: ['example.com'], issuer: 'https://id.example.com', clientId: 'a', clientSecret: 'b' }]
+    const directory = await mkdtemp(path.join(tmpdir(), 'sitereel-config-'))
+    t.after(() => rm(directory, { recursive: true }))
+    const filePath = path.join(directory, 'providers.json')
+    await writeFile(filePath, prefix + JSON.stringify(providers))
 
-  assert.deepEqual(readConfigWith({ OIDC_PROVIDERS_PATH: filePath }).oidcProviders, providers)
-})
+    assert.deepEqual(readConfigWith({ OIDC_PROVIDERS_PATH: filePath }).oidcProviders, providers)
+  })
+}
 
 for (const name of Object.keys(REQUIRED_VARIABLES)) {
   test(`a missing ${name} is named`, () => {
