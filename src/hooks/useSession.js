@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai'
 import { sessionAtom } from '../state.js'
 
-/** The signed-in user's `{ userId, api, cache, uploadEngine, syncSession }`. */
+/** The signed-in user's `{ userId, api, uploadEngine, syncSession }`. */
 export function useSession () {
   return useAtomValue(sessionAtom)
 }

@@ -98,5 +98,5 @@ export function createSession ({ adapters, database, store, queryClient }, { use
     await uploadEngine.stop()
   }
 
-  return { userId, api, cache, uploadEngine, saveUser, refreshUser, syncSession, start, stop }
+  return { userId, api, uploadEngine, saveUser, refreshUser, syncSession, start, stop }
 }
